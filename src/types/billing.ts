@@ -33,5 +33,7 @@ export interface Billing {
    */
   finishPurchase(purchase: StorePurchase): Promise<void>;
   /** Reports every completed purchase, including one approved after `buyProduct`. */
-  subscribeToPurchases(listener: (purchase: StorePurchase) => void): Unsubscribe;
+  subscribeToPurchases(
+    listener: (purchase: StorePurchase) => void,
+  ): Unsubscribe;
 }

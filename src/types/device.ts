@@ -20,6 +20,8 @@ export interface Device {
   appVersion: string;
   getLocale(): DeviceLocale;
   subscribeToForeground(listener: () => void): Unsubscribe;
+  /** Android's Back button calls only the newest listener and does not navigate. */
+  subscribeToBackButton(listener: () => void): Unsubscribe;
 }
 
 export interface SystemUi {

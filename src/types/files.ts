@@ -9,7 +9,11 @@ export interface FileStore {
   /** Lists the paths of the files directly in `directory`; empty when it is missing. */
   listFiles(directory: string): Promise<string[]>;
   /** Resolves to fewer than `byteCount` bytes at the end of the file. */
-  readBytes(path: string, offset: number, byteCount: number): Promise<Uint8Array>;
+  readBytes(
+    path: string,
+    offset: number,
+    byteCount: number,
+  ): Promise<Uint8Array>;
   readBase64(path: string): Promise<string>;
   writeBase64(path: string, base64: string): Promise<void>;
   /** Appends `text` as UTF-8, creating the file when it is missing. */

@@ -3,8 +3,7 @@ import type { Unsubscribe } from './device';
 
 /** The screen that a tap on the notification opens. */
 export type NotificationTarget =
-  | { type: 'item'; itemId: string }
-  | { type: 'list'; direction: Direction };
+  { type: 'item'; itemId: string } | { type: 'list'; direction: Direction };
 
 export interface ScheduledNotification {
   id: string;
@@ -43,5 +42,7 @@ export interface Notifier {
    * Delivers each event once. The tap that launched the app goes to the first
    * listener that subscribes.
    */
-  subscribeToEvents(listener: (event: NotificationEvent) => Promise<void>): Unsubscribe;
+  subscribeToEvents(
+    listener: (event: NotificationEvent) => Promise<void>,
+  ): Unsubscribe;
 }

@@ -1,0 +1,92 @@
+import { AppError } from '../domain/errors';
+import type { Item, LabeledItem } from '../domain/item';
+import type { SqlExecutor } from '../types/database';
+import {
+  decodeItemRow,
+  encodeItemRow,
+  SELECT_ITEMS,
+  SELECT_LABELED_ITEMS,
+  WRITTEN_ITEM_COLUMNS,
+  type ItemRow,
+} from './itemRow';
+import { queryValue, upsertRows } from './statements';
+
+export async function findItem(
+  executor: SqlExecutor,
+  itemId: string,
+): Promise<LabeledItem | null> {
+  const [row] = await executor.queryRows<ItemRow<LabeledItem>>(
+    `${SELECT_LABELED_ITEMS} WHERE id = ?`,
+    [itemId],
+  );
+  return row === undefined ? null : decodeItemRow(row);
+}
+
+export async function getItem(
+  executor: SqlExecutor,
+  itemId: string,
+): Promise<LabeledItem> {
+  const item = await findItem(executor, itemId);
+  if (item === null) {
+    throw new AppError('itemNotFound', `no item has id ${itemId}`);
+  }
+  return item;
+}
+
+/** Lists one person's active items in both directions, oldest loan first. */
+export async function listActiveItemsOfPerson(
+  executor: SqlExecutor,
+  personId: string,
+): Promise<LabeledItem[]> {
+  const rows = await executor.queryRows<ItemRow<LabeledItem>>(
+    `${SELECT_LABELED_ITEMS} WHERE personId = ? AND returnedAt IS NULL ORDER BY loanDate, rowid`,
+    [personId],
+  );
+  return rows.map(decodeItemRow);
+}
+
+/** Lists up to `limit` items of any status in insertion order, skipping `offset`. */
+export async function listItemBatch(
+  executor: SqlExecutor,
+  offset: number,
+  limit: number,
+): Promise<Item[]> {
+  const rows = await executor.queryRows<ItemRow>(
+    `${SELECT_ITEMS} ORDER BY rowid LIMIT ? OFFSET ?`,
+    [limit, offset],
+  );
+  return rows.map(decodeItemRow);
+}
+
+export async function listPhotoPaths(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.queryRows<{ photoPath: string }>(
+    'SELECT photoPath FROM items WHERE photoPath IS NOT NULL',
+  );
+  return rows.map(row => row.photoPath);
+}
+
+export function countActiveItems(executor: SqlExecutor): Promise<number> {
+  return queryValue(
+    executor,
+    'SELECT count(*) FROM items WHERE returnedAt IS NULL',
+  );
+}
+
+export function upsertItems(
+  executor: SqlExecutor,
+  items: Item[],
+): Promise<void> {
+  return upsertRows(
+    executor,
+    'items',
+    WRITTEN_ITEM_COLUMNS,
+    items.map(encodeItemRow),
+  );
+}
+
+export function deleteItemRow(
+  executor: SqlExecutor,
+  itemId: string,
+): Promise<void> {
+  return executor.runStatement('DELETE FROM items WHERE id = ?', [itemId]);
+}

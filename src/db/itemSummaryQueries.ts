@@ -1,0 +1,40 @@
+import type { CalendarDate } from '../domain/calendarDate';
+import type { Direction } from '../domain/item';
+import type { DirectionSummary } from '../domain/itemList';
+import type { Money } from '../domain/money';
+import type { SqlExecutor } from '../types/database';
+import { querySingleRow, type SqlFragment } from './statements';
+
+/** Sums the outstanding amounts of the active items that match `condition`, per currency. */
+export function sumOutstandingAmounts(
+  executor: SqlExecutor,
+  condition: SqlFragment,
+): Promise<Money[]> {
+  return executor.queryRows<Money>(
+    `SELECT currency, sum(outstandingValue) AS amountMinor FROM items
+     WHERE returnedAt IS NULL AND currency IS NOT NULL AND ${condition.sql}
+     GROUP BY currency ORDER BY currency`,
+    condition.parameters,
+  );
+}
+
+export async function getDirectionSummary(
+  executor: SqlExecutor,
+  direction: Direction,
+  today: CalendarDate,
+): Promise<DirectionSummary> {
+  const activeItems = 'items WHERE returnedAt IS NULL AND direction = ?1';
+  const counts = await querySingleRow<Omit<DirectionSummary, 'totals'>>(
+    executor,
+    `SELECT
+       (SELECT count(*) FROM ${activeItems}) AS activeCount,
+       (SELECT count(*) FROM ${activeItems} AND dueDate < ?2) AS overdueCount,
+       (SELECT min(dueDate) FROM ${activeItems} AND dueDate >= ?2) AS nextDueDate`,
+    [direction, today],
+  );
+  const totals = await sumOutstandingAmounts(executor, {
+    sql: 'direction = ?',
+    parameters: [direction],
+  });
+  return { ...counts, totals };
+}

@@ -1,0 +1,34 @@
+import { add } from 'date-fns/add';
+import {
+  parseCalendarDate,
+  toCalendarDate,
+  type CalendarDate,
+} from './calendarDate';
+
+export const DUE_PRESETS = ['oneWeek', 'twoWeeks', 'oneMonth'] as const;
+export type DuePreset = (typeof DUE_PRESETS)[number];
+
+const DURATIONS = {
+  oneWeek: { weeks: 1 },
+  twoWeeks: { weeks: 2 },
+  oneMonth: { months: 1 },
+};
+
+export function applyDuePreset(
+  startDate: CalendarDate,
+  preset: DuePreset,
+): CalendarDate {
+  return toCalendarDate(add(parseCalendarDate(startDate), DURATIONS[preset]));
+}
+
+/** An overdue or undated item is extended from `today`, so the result is never past. */
+export function extendDueDate(
+  dueDate: CalendarDate | null,
+  today: CalendarDate,
+  preset: DuePreset,
+): CalendarDate {
+  return applyDuePreset(
+    dueDate !== null && dueDate > today ? dueDate : today,
+    preset,
+  );
+}

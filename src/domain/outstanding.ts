@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import type { Item, PartialReturn } from './item';
+import { convertToAsciiDigits } from './text';
+
+type MeasuredItem = Pick<Item, 'amountMinor' | 'quantity' | 'partialReturns'>;
+
+export const MAX_QUANTITY = 99_999;
+
+export const quantitySchema = z.int().min(1).max(MAX_QUANTITY);
+
+/** Returns null when `text` is not an integer from 1 to `MAX_QUANTITY`. */
+export function parseQuantity(text: string): number | null {
+  const digits = convertToAsciiDigits(text.trim());
+  if (!/^\d+$/.test(digits)) {
+    return null;
+  }
+  return quantitySchema.safeParse(Number(digits)).data ?? null;
+}
+
+/** Returns the amount in minor units or the quantity; null when the item has neither. */
+export function getOriginalValue(
+  item: Pick<Item, 'amountMinor' | 'quantity'>,
+): number | null {
+  return item.amountMinor ?? item.quantity;
+}
+
+export function sumPartialReturns(partialReturns: PartialReturn[]): number {
+  return partialReturns.reduce((sum, entry) => sum + entry.value, 0);
+}
+
+/** Returns the original value less the partial returns, whether or not the item is active. */
+export function getOutstandingValue(item: MeasuredItem): number | null {
+  const originalValue = getOriginalValue(item);
+  return originalValue === null
+    ? null
+    : originalValue - sumPartialReturns(item.partialReturns);
+}

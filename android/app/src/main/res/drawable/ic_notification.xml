@@ -1,0 +1,8 @@
+<!-- The paths are those of assets/icon/notification.svg. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="1024"
+    android:viewportHeight="1024">
+    <path android:fillColor="#FFFFFF" android:pathData="M68.3 496.5A444 444 0 1 0 284 131L250.3 89.4Q231.4 66.1 224.6 95.3L189.3 246.1Q183.8 269.4 207.8 268.9L362.6 265.7Q392.6 265.1 373.7 241.8L340.1 200.3A356 356 0 1 1 156.2 499.6A44 44 0 0 0 68.3 496.5ZM492.9 474.4Q512 485.4 531.1 474.4L676.5 390.4Q695.6 379.4 676.5 368.4L531.1 284.4Q512 273.4 492.9 284.4L347.5 368.4Q328.4 379.4 347.5 390.4ZM489 547.3Q489 525.3 469.9 514.3L324.5 430.3Q305.4 419.3 305.4 441.3L305.4 609.3Q305.4 631.3 324.5 642.3L469.9 726.3Q489 737.3 489 715.3ZM535 547.3Q535 525.3 554.1 514.3L699.5 430.3Q718.6 419.3 718.6 441.3L718.6 609.3Q718.6 631.3 699.5 642.3L554.1 726.3Q535 737.3 535 715.3Z" />
+</vector>

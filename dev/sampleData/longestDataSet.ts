@@ -47,7 +47,7 @@ const LONG_ITEM: ItemTemplate = {
   title:
     'The Complete Illustrated Encyclopaedia of Woodworking Tools, Joints and Finishes',
   note: repeatToLength(
-    'Signed first edition with a torn dust jacket. Please keep it away from the workshop. ',
+    'Signed first edition with a torn dust jacket. Please keep it far away from the workshop. ',
     MAX_NOTE_LENGTH,
   ),
   personId: LONG_NAMED_PERSON.id,

@@ -1,0 +1,17 @@
+import { loadAsync } from 'expo-font';
+
+/** Loads the fonts that the native projects link. */
+export function loadFonts(): Promise<void> {
+  return loadAsync({
+    'Figtree-Medium': require('../assets/fonts/Figtree-Medium.ttf'),
+    'Figtree-Regular': require('../assets/fonts/Figtree-Regular.ttf'),
+    'Figtree-SemiBold': require('../assets/fonts/Figtree-SemiBold.ttf'),
+    'IBMPlexSansArabic-Bold': require('../assets/fonts/IBMPlexSansArabic-Bold.ttf'),
+    'IBMPlexSansArabic-Medium': require('../assets/fonts/IBMPlexSansArabic-Medium.ttf'),
+    'IBMPlexSansArabic-Regular': require('../assets/fonts/IBMPlexSansArabic-Regular.ttf'),
+    'IBMPlexSansArabic-SemiBold': require('../assets/fonts/IBMPlexSansArabic-SemiBold.ttf'),
+    'Sora-Bold': require('../assets/fonts/Sora-Bold.ttf'),
+    'Sora-SemiBold': require('../assets/fonts/Sora-SemiBold.ttf'),
+    'SplineSansMono-Medium': require('../assets/fonts/SplineSansMono-Medium.ttf'),
+  });
+}

@@ -1,0 +1,30 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome.exe',
+];
+
+function findChromiumOnPath(): string {
+  const executablePath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)))
+    .find(path => existsSync(path));
+  if (executablePath === undefined) {
+    throw new Error(
+      'Chromium is not on PATH. Set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath(),
+    args: ['--disable-gpu', '--disable-quic'],
+  };
+}

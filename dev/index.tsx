@@ -6,7 +6,7 @@ import { App } from '../App';
 import { getLayoutDirection } from '../src/domain/language';
 import type { Dependencies } from '../src/types/dependencies';
 import { acquireTabLock } from './acquireTabLock';
-import { loadFonts } from './loadFonts';
+import { loadFonts, showAppIcon } from './nativeAssets';
 import { getPageElement, setLaunchMessage } from './page';
 import { ControlPanel } from './panel/ControlPanel';
 import {
@@ -30,6 +30,7 @@ function renderApp(dependencies: Dependencies): void {
 }
 
 async function startPreview(): Promise<void> {
+  showAppIcon();
   await Promise.all([acquireTabLock(), loadFonts()]);
   await applyResetOption();
   const dependencies = await createPreviewDependencies();

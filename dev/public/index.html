@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Backsoon</title>
-    <link rel="icon" href="/mark.svg" />
+    <link id="favicon" rel="icon" href="data:," />
     <link rel="stylesheet" href="/phone.css" />
     <link rel="stylesheet" href="/panel.css" />
   </head>
@@ -12,8 +12,8 @@
     <div id="phone">
       <div id="root"></div>
       <div id="launch-screen">
-        <img src="/mark.svg" alt="" width="160" height="160" />
-        <p id="launch-message" role="status"></p>
+        <div id="launch-icon"></div>
+        <p id="launch-message" role="status">Starting Backsoon…</p>
       </div>
       <div id="system-sheet"></div>
       <div id="status-bar" aria-hidden="true">

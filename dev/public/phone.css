@@ -92,6 +92,12 @@ body > [style*='safe-area-inset-top'] {
   white-space: pre-line;
 }
 
+#launch-icon {
+  width: 128px;
+  height: 128px;
+  border-radius: 30px;
+}
+
 #status-bar,
 #home-indicator {
   position: absolute;

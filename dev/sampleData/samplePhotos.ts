@@ -1,4 +1,5 @@
 import type { Item } from '../../src/domain/item';
+import { PHOTO_DIRECTORY } from '../../src/services/files/photoFiles';
 import type { Dependencies } from '../../src/types/dependencies';
 
 /** The drawings in dev/public/pictures. */
@@ -16,7 +17,7 @@ const PICTURE_WIDTH = 1200;
 export function getSamplePhotoPath(
   pictureName: (typeof PICTURE_NAMES)[number],
 ): string {
-  return `photos/sample-${pictureName}.jpg`;
+  return `${PHOTO_DIRECTORY}/sample-${pictureName}.jpg`;
 }
 
 /** Rasterizes each drawing that one of `items` uses as its photo. */

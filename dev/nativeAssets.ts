@@ -1,4 +1,5 @@
 import { loadAsync } from 'expo-font';
+import { getPageElement } from './page';
 
 /** Loads the fonts that the native projects link. */
 export function loadFonts(): Promise<void> {
@@ -14,4 +15,10 @@ export function loadFonts(): Promise<void> {
     'Sora-SemiBold': require('../assets/fonts/Sora-SemiBold.ttf'),
     'SplineSansMono-Medium': require('../assets/fonts/SplineSansMono-Medium.ttf'),
   });
+}
+
+export function showAppIcon(): void {
+  const { uri }: { uri: string } = require('../assets/icon/icon.svg');
+  getPageElement('favicon').setAttribute('href', uri);
+  getPageElement('launch-icon').style.backgroundImage = `url("${uri}")`;
 }

@@ -21,3 +21,5 @@ export const MIN_HEIGHT = {
   button: 56,
   tabBar: 64,
 } as const;
+
+export const TRANSITION_DURATION_MS = 160;

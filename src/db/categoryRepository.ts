@@ -29,3 +29,13 @@ export function upsertCategories(
     })),
   );
 }
+
+export function deleteCategoryRow(
+  executor: SqlExecutor,
+  categoryId: string,
+): Promise<void> {
+  return executor.runStatement(
+    'DELETE FROM categories WHERE id = ? AND NOT builtIn',
+    [categoryId],
+  );
+}

@@ -1,5 +1,7 @@
+import type { Instant } from '../domain/calendarDate';
 import { AppError } from '../domain/errors';
 import type { Item, LabeledItem } from '../domain/item';
+import type { PersonItemCounts } from '../domain/person';
 import type { SqlExecutor } from '../types/database';
 import {
   decodeItemRow,
@@ -9,7 +11,7 @@ import {
   WRITTEN_ITEM_COLUMNS,
   type ItemRow,
 } from './itemRow';
-import { queryValue, upsertRows } from './statements';
+import { querySingleRow, queryValue, upsertRows } from './statements';
 
 export async function findItem(
   executor: SqlExecutor,
@@ -31,6 +33,17 @@ export async function getItem(
     throw new AppError('itemNotFound', `no item has id ${itemId}`);
   }
   return item;
+}
+
+export async function listItemsByIds(
+  executor: SqlExecutor,
+  itemIds: string[],
+): Promise<LabeledItem[]> {
+  const rows = await executor.queryRows<ItemRow<LabeledItem>>(
+    `${SELECT_LABELED_ITEMS} WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(itemIds)],
+  );
+  return rows.map(decodeItemRow);
 }
 
 /** Lists one person's active items in both directions, oldest loan first. */
@@ -72,6 +85,44 @@ export function countActiveItems(executor: SqlExecutor): Promise<number> {
   );
 }
 
+export function countItemsInCategory(
+  executor: SqlExecutor,
+  categoryId: string,
+): Promise<number> {
+  return queryValue(
+    executor,
+    'SELECT count(*) FROM items WHERE categoryId = ?',
+    [categoryId],
+  );
+}
+
+export function countItemsOfPerson(
+  executor: SqlExecutor,
+  personId: string,
+): Promise<PersonItemCounts> {
+  return querySingleRow(
+    executor,
+    `SELECT
+       count(*) FILTER (WHERE returnedAt IS NULL AND direction = 'lent') AS lentCount,
+       count(*) FILTER (WHERE returnedAt IS NULL AND direction = 'borrowed') AS borrowedCount,
+       count(returnedAt) AS returnedCount
+     FROM items WHERE personId = ?`,
+    [personId],
+  );
+}
+
+export function setLastAskedAt(
+  executor: SqlExecutor,
+  itemIds: string[],
+  lastAskedAt: Instant,
+): Promise<void> {
+  // `updatedAt` stays, so that in a merge a request never outranks a return.
+  return executor.runStatement(
+    'UPDATE items SET lastAskedAt = ? WHERE id IN (SELECT value FROM json_each(?))',
+    [lastAskedAt, JSON.stringify(itemIds)],
+  );
+}
+
 export function upsertItems(
   executor: SqlExecutor,
   items: Item[],
@@ -89,4 +140,16 @@ export function deleteItemRow(
   itemId: string,
 ): Promise<void> {
   return executor.runStatement('DELETE FROM items WHERE id = ?', [itemId]);
+}
+
+/** Resolves to the `photoPath` of each deleted item. */
+export async function deleteItemsOfPerson(
+  executor: SqlExecutor,
+  personId: string,
+): Promise<(string | null)[]> {
+  const rows = await executor.queryRows<Pick<Item, 'photoPath'>>(
+    'DELETE FROM items WHERE personId = ? RETURNING photoPath',
+    [personId],
+  );
+  return rows.map(row => row.photoPath);
 }

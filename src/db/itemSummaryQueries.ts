@@ -6,7 +6,7 @@ import type { SqlExecutor } from '../types/database';
 import { querySingleRow, type SqlFragment } from './statements';
 
 /** Sums the outstanding amounts of the active items that match `condition`, per currency. */
-export function sumOutstandingAmounts(
+function sumOutstandingAmounts(
   executor: SqlExecutor,
   condition: SqlFragment,
 ): Promise<Money[]> {
@@ -16,6 +16,17 @@ export function sumOutstandingAmounts(
      GROUP BY currency ORDER BY currency`,
     condition.parameters,
   );
+}
+
+export function sumAmountsOfPerson(
+  executor: SqlExecutor,
+  personId: string,
+  direction: Direction,
+): Promise<Money[]> {
+  return sumOutstandingAmounts(executor, {
+    sql: 'personId = ? AND direction = ?',
+    parameters: [personId, direction],
+  });
 }
 
 export async function getDirectionSummary(

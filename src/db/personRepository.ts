@@ -88,3 +88,10 @@ export function upsertPeople(
     })),
   );
 }
+
+export function deletePersonRow(
+  executor: SqlExecutor,
+  personId: string,
+): Promise<void> {
+  return executor.runStatement('DELETE FROM people WHERE id = ?', [personId]);
+}

@@ -49,3 +49,10 @@ export function countCalendarDays(
 export function toNoonInstant(date: CalendarDate): Instant {
   return parseISO(`${date}T12:00`).toISOString();
 }
+
+export function getLatestDate(
+  first: CalendarDate,
+  second: CalendarDate,
+): CalendarDate {
+  return first > second ? first : second;
+}

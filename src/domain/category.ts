@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { userTextSchema } from './text';
 
 /** Lucide icon names. Databases and backups store them, so none may be removed. */
@@ -90,3 +91,19 @@ export interface Category {
 export function isBuiltInCategoryId(id: string): id is BuiltInCategoryId {
   return BUILT_IN_CATEGORY_IDS.some(builtInId => builtInId === id);
 }
+
+export function getNextSortOrder(categories: Category[]): number {
+  return categories.reduce(
+    (next, { sortOrder }) => Math.max(next, sortOrder + 1),
+    0,
+  );
+}
+
+/** The values of the category form. An unknown `id` adds a category. */
+export const categoryDraftSchema = z.object({
+  id: z.string().refine(id => !isBuiltInCategoryId(id)),
+  name: categoryNameSchema,
+  icon: z.enum(CATEGORY_ICON_NAMES),
+});
+
+export type CategoryDraft = z.infer<typeof categoryDraftSchema>;

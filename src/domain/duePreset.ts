@@ -1,5 +1,6 @@
 import { add } from 'date-fns/add';
 import {
+  getLatestDate,
   parseCalendarDate,
   toCalendarDate,
   type CalendarDate,
@@ -27,8 +28,5 @@ export function extendDueDate(
   today: CalendarDate,
   preset: DuePreset,
 ): CalendarDate {
-  return applyDuePreset(
-    dueDate !== null && dueDate > today ? dueDate : today,
-    preset,
-  );
+  return applyDuePreset(getLatestDate(dueDate ?? today, today), preset);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getLatestDate, type CalendarDate } from './calendarDate';
 import type { Item, PartialReturn } from './item';
 import { convertToAsciiDigits } from './text';
 
@@ -34,4 +35,22 @@ export function getOutstandingValue(item: MeasuredItem): number | null {
   return originalValue === null
     ? null
     : originalValue - sumPartialReturns(item.partialReturns);
+}
+
+/** Returns the partial return that left nothing outstanding. */
+export function findClosingEntry(
+  item: MeasuredItem,
+): PartialReturn | undefined {
+  return getOutstandingValue(item) === 0
+    ? item.partialReturns.at(-1)
+    : undefined;
+}
+
+/** The whole item cannot be back before the loan, or before a part of it was. */
+export function getEarliestReturnDate(item: Item): CalendarDate {
+  const closingEntry = findClosingEntry(item);
+  return item.partialReturns
+    .filter(entry => entry !== closingEntry)
+    .map(entry => entry.date)
+    .reduce(getLatestDate, item.loanDate);
 }

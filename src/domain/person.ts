@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { Instant } from './calendarDate';
+import type { Direction } from './item';
+import type { Money } from './money';
 import { userTextSchema } from './text';
 
 export const MAX_PERSON_NAME_LENGTH = 60;
@@ -27,7 +29,18 @@ export interface PersonSummary extends Person {
   overdueCount: number;
 }
 
-/** Identifies a person by `personId`, else by `contact`, else by `name`. */
+export interface PersonItemCounts {
+  lentCount: number;
+  borrowedCount: number;
+  returnedCount: number;
+}
+
+export interface PersonOverview extends Person, PersonItemCounts {
+  /** Outstanding amounts, one for each currency. */
+  totals: Record<Direction, Money[]>;
+}
+
+/** Identifies a person by `contact`, else by `personId`, else by `name`. */
 export const personReferenceSchema = z.object({
   name: personNameSchema,
   personId: z.string().nullable(),

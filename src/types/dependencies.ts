@@ -31,3 +31,8 @@ export interface Dependencies {
   systemUi: SystemUi;
   viewCapturer: ViewCapturer;
 }
+
+export type Service<Input, Result> = (
+  dependencies: Dependencies,
+  input: Input,
+) => Promise<Result>;

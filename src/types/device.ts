@@ -1,3 +1,5 @@
+import type { DecimalSeparator } from '../domain/money';
+import type { Weekday } from '../domain/monthGrid';
 import type { Appearance } from '../domain/settings';
 
 export type Unsubscribe = () => void;
@@ -9,10 +11,9 @@ export interface DeviceLocale {
   regionCode: string | null;
   /** ISO 4217. */
   currencyCode: string | null;
-  decimalSeparator: '.' | ',';
+  decimalSeparator: DecimalSeparator;
   uses24HourClock: boolean;
-  /** 0 is Sunday. */
-  firstWeekday: 0 | 1 | 2 | 3 | 4 | 5 | 6;
+  firstWeekday: Weekday;
 }
 
 export interface Device {

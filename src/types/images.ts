@@ -22,7 +22,9 @@ export interface ImageResizer {
   resizeToJpeg(sourceUri: string, maxLongEdge: number): Promise<string>;
 }
 
+export type CaptureTarget = RefObject<View | null>;
+
 export interface ViewCapturer {
   /** Resolves to the URI of a temporary PNG of a mounted, visible view. */
-  captureView(viewRef: RefObject<View | null>): Promise<string>;
+  captureView(target: CaptureTarget): Promise<string>;
 }

@@ -76,7 +76,7 @@ export const INITIAL_SCHEMA = `
     WHERE returnedAt IS NULL;
   CREATE INDEX activeItemsWithAmount ON items (direction, currency, outstandingValue)
     WHERE returnedAt IS NULL AND currency IS NOT NULL;
-  CREATE INDEX activeItemsWithReminder ON items (dueDate, direction, remind3, remind7)
+  CREATE INDEX activeItemsWithReminder ON items (dueDate, direction, remind3, remind7, id)
     WHERE returnedAt IS NULL AND dueDate IS NOT NULL;
 
   CREATE TABLE settings (

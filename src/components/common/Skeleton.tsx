@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/layout';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { Card } from './Card';
+
+const ROW_OPACITIES = [1, 0.8, 0.6, 0.4, 0.2];
+
+export function Skeleton(): ReactElement {
+  const { t } = useFormatter();
+  const fill = { backgroundColor: useTheme().colors.border };
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common:loading')}
+      style={styles.list}
+    >
+      {ROW_OPACITIES.map(opacity => (
+        <Card key={opacity} style={[styles.row, { opacity }]}>
+          <View style={[styles.tile, fill]} />
+          <View style={styles.lines}>
+            <View style={[styles.line, fill]} />
+            <View style={[styles.line, styles.shortLine, fill]} />
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.xs,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  tile: { width: 52, height: 52, borderRadius: RADIUS.tile },
+  lines: { flex: 1, gap: SPACING.sm },
+  line: { width: '65%', height: 12, borderRadius: RADIUS.round },
+  shortLine: { width: '35%' },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface Props extends PressableProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button with pressed and disabled feedback. */
+export function Touchable({
+  style,
+  disabled,
+  ...pressableProps
+}: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,13 @@
+import { en } from './locales/en';
+
+type Namespace = keyof typeof en;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    /** Lets every `t` accept a key of any namespace, written as 'namespace:key'. */
+    defaultNS: ['common', ...Namespace[]];
+    resources: typeof en;
+  }
+}
+
+export const RESOURCES = { en };

@@ -1,0 +1,172 @@
+import { findItem, upsertItems } from '../../db/itemRepository';
+import { toCalendarDate } from '../../domain/calendarDate';
+import { AppError } from '../../domain/errors';
+import { isItemActive, type Item } from '../../domain/item';
+import {
+  getDraftAmountMinor,
+  getDraftQuantity,
+  itemDraftSchema,
+  type ItemDraft,
+} from '../../domain/itemDraft';
+import { getOutstandingValue } from '../../domain/outstanding';
+import type { SqlExecutor } from '../../types/database';
+import type { Dependencies } from '../../types/dependencies';
+import { commitChange } from '../commitChange';
+import { getToday } from '../environment';
+import { deletePhotoFiles, writePhotoFile } from '../files/photoFiles';
+import { resolvePerson } from '../people/resolvePerson';
+import { assertActiveItemLimit } from '../pro/gates';
+import { requestNotificationPermissionOnce } from '../reminders/notificationPermission';
+import { reviseItem } from './reviseItem';
+
+type EditableFields = Omit<
+  Item,
+  'returnedAt' | 'partialReturns' | 'lastAskedAt' | 'createdAt' | 'updatedAt'
+>;
+
+function buildEditableFields(
+  draft: ItemDraft,
+  personId: string,
+  photoPath: string | null,
+): EditableFields {
+  const amountMinor = getDraftAmountMinor(draft);
+  return {
+    id: draft.id,
+    direction: draft.direction,
+    title: draft.title,
+    personId,
+    categoryId: draft.categoryId,
+    note: draft.note === '' ? null : draft.note,
+    photoPath,
+    loanDate: draft.loanDate,
+    dueDate: draft.dueDate,
+    remind3: draft.remind3,
+    remind7: draft.remind7,
+    amountMinor,
+    currency: amountMinor === null ? null : draft.currency,
+    quantity: getDraftQuantity(draft),
+  };
+}
+
+function assertLoanDateAllowed(
+  dependencies: Dependencies,
+  { loanDate, returnedAt }: Item,
+): void {
+  const today = getToday(dependencies);
+  if (loanDate > today) {
+    throw new AppError(
+      'loanDateInFuture',
+      `loanDate is ${loanDate}, expected <= ${today}`,
+    );
+  }
+  if (returnedAt !== null && loanDate > toCalendarDate(returnedAt)) {
+    throw new AppError(
+      'loanDateAfterReturn',
+      `loanDate ${loanDate} is after returnedAt ${returnedAt}`,
+    );
+  }
+}
+
+function assertPartialReturnsFit(storedItem: Item, editedItem: Item): void {
+  if (storedItem.partialReturns.length === 0) {
+    return;
+  }
+  const outstandingValue = getOutstandingValue(editedItem);
+  const minimumValue = isItemActive(editedItem) ? 1 : 0;
+  const hasSameUnit = editedItem.currency === storedItem.currency;
+  if (
+    !hasSameUnit ||
+    outstandingValue === null ||
+    outstandingValue < minimumValue
+  ) {
+    throw new AppError(
+      'conflictsWithPartialReturns',
+      `outstanding value is ${outstandingValue} ${editedItem.currency}, expected >= ${minimumValue} ${storedItem.currency}`,
+    );
+  }
+}
+
+async function buildNewItem(
+  dependencies: Dependencies,
+  executor: SqlExecutor,
+  fields: EditableFields,
+): Promise<Item> {
+  const now = dependencies.clock.getNow().toISOString();
+  const item = {
+    ...fields,
+    returnedAt: null,
+    partialReturns: [],
+    lastAskedAt: null,
+    createdAt: now,
+    updatedAt: now,
+  };
+  assertLoanDateAllowed(dependencies, item);
+  await assertActiveItemLimit(executor, 1);
+  return item;
+}
+
+function buildEditedItem(
+  dependencies: Dependencies,
+  storedItem: Item,
+  fields: EditableFields,
+): Item {
+  const item = reviseItem(dependencies, storedItem, fields);
+  // An unchanged date stays valid after travel to a time zone where it is tomorrow.
+  if (item.loanDate !== storedItem.loanDate) {
+    assertLoanDateAllowed(dependencies, item);
+  }
+  assertPartialReturnsFit(storedItem, item);
+  return item;
+}
+
+/** Another item's photo is copied, so that deleting either item keeps the other's file. */
+async function preparePhotoPath(
+  dependencies: Dependencies,
+  { photo }: ItemDraft,
+  oldPhotoPath: string | null,
+): Promise<string | null> {
+  if (photo === null) {
+    return null;
+  }
+  const isUnchanged = photo.type === 'stored' && photo.path === oldPhotoPath;
+  return isUnchanged ? oldPhotoPath : writePhotoFile(dependencies, photo);
+}
+
+/** Adds the item, or edits it when `input.id` exists. A failure leaves no row or file behind. */
+export async function saveItem(
+  dependencies: Dependencies,
+  input: ItemDraft,
+): Promise<Item> {
+  const draft = itemDraftSchema.parse(input);
+  const oldItem = await dependencies.database.runRead(executor =>
+    findItem(executor, draft.id),
+  );
+  const oldPhotoPath = oldItem?.photoPath ?? null;
+  const photoPath = await preparePhotoPath(dependencies, draft, oldPhotoPath);
+  const hasPhotoChanged = photoPath !== oldPhotoPath;
+
+  const savedItem = await commitChange(dependencies, async executor => {
+    const storedItem = await findItem(executor, draft.id);
+    const person = await resolvePerson(dependencies, executor, draft.person);
+    const fields = buildEditableFields(draft, person.id, photoPath);
+    const item =
+      storedItem === null
+        ? await buildNewItem(dependencies, executor, fields)
+        : buildEditedItem(dependencies, storedItem, fields);
+    await upsertItems(executor, [item]);
+    return item;
+  }).catch(async (error: unknown) => {
+    if (hasPhotoChanged) {
+      await deletePhotoFiles(dependencies, [photoPath]);
+    }
+    throw error;
+  });
+
+  if (hasPhotoChanged) {
+    await deletePhotoFiles(dependencies, [oldPhotoPath]);
+  }
+  if (savedItem.dueDate !== null) {
+    await requestNotificationPermissionOnce(dependencies);
+  }
+  return savedItem;
+}

@@ -6,6 +6,7 @@ export const WIDE_VIEWPORT = { width: 1280, height: 920 };
 
 /** Covers the first bundling with an empty Metro cache. */
 export const LAUNCH_TIMEOUT_MS = 180_000;
+const BUNDLING_ERROR_STATUS = 500;
 
 /** The address parameters that dev/previewOptions.ts declares. */
 export type PreviewParameters = Record<string, string>;
@@ -22,9 +23,16 @@ export async function loadPreview(
   parameters: PreviewParameters = {},
 ): Promise<void> {
   await page.routeWebSocket(/\/(hot|message)/, () => {});
-  await page.goto(`${PREVIEW_URL}/?${new URLSearchParams(parameters)}`, {
-    timeout: LAUNCH_TIMEOUT_MS,
-  });
+  const url = `${PREVIEW_URL}/?${new URLSearchParams(parameters)}`;
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse(/index\.tsx\.bundle/, { timeout: LAUNCH_TIMEOUT_MS }),
+    page.goto(url, { timeout: LAUNCH_TIMEOUT_MS }),
+  ]);
+  if (bundleResponse.status() === BUNDLING_ERROR_STATUS) {
+    throw new Error(
+      `Bundling failed: ${(await bundleResponse.json()).message}`,
+    );
+  }
 }
 
 export async function openPreview(

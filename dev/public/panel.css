@@ -57,7 +57,8 @@
   ul {
     display: grid;
     gap: 6px;
-    max-height: 132px;
+    grid-auto-rows: max-content;
+    max-height: 200px;
     overflow-y: auto;
     scrollbar-width: thin;
   }

@@ -73,11 +73,6 @@ body > [style*='safe-area-inset-top'] {
   text-rendering: inherit;
 }
 
-/* A phone aligns text by the layout direction, a browser by its first letter. */
-#root [dir='rtl'] [dir='auto']:not([class*='textAlign']) {
-  text-align: right;
-}
-
 #launch-screen:not([hidden]) {
   position: absolute;
   inset: 0;

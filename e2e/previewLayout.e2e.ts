@@ -1,0 +1,84 @@
+import { expect, type Page } from '@playwright/test';
+import { test } from './fixtures';
+import {
+  loadPreview,
+  locateApp,
+  locatePanel,
+  openPreview,
+  WIDE_VIEWPORT,
+} from './previewPage';
+
+function getTitleBounds(page: Page) {
+  return locateApp(page)
+    .getByRole('heading')
+    .first()
+    .evaluate(title => {
+      const range = document.createRange();
+      range.selectNodeContents(title);
+      return range.getBoundingClientRect();
+    });
+}
+
+test('shows the app alone in a phone-sized window', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openPreview(page);
+
+  expect(await locateApp(page).boundingBox()).toEqual({
+    x: 0,
+    y: 0,
+    width: 320,
+    height: 568,
+  });
+  await expect(locatePanel(page)).toBeHidden();
+});
+
+test('shows the app in a frame beside the controls in a wide window', async ({
+  page,
+}) => {
+  await page.setViewportSize(WIDE_VIEWPORT);
+
+  await openPreview(page);
+
+  expect(await locateApp(page).boundingBox()).toMatchObject({
+    width: 390,
+    height: 844,
+  });
+  await expect(locatePanel(page)).toBeVisible();
+});
+
+test('keeps the screen title below the status bar', async ({ page }) => {
+  await openPreview(page, { seed: 'sample', systemBars: '1' });
+
+  expect((await getTitleBounds(page)).top).toBeGreaterThanOrEqual(50);
+});
+
+test('starts the screen title at the right edge in Arabic', async ({
+  page,
+}) => {
+  await openPreview(page, { seed: 'sample', language: 'ar' });
+
+  expect((await getTitleBounds(page)).right).toBeGreaterThan(360);
+});
+
+test('names an invalid address parameter', async ({ page }) => {
+  await loadPreview(page, { seed: 'huge' });
+
+  await expect(page.getByRole('status')).toContainText(
+    'seed has the invalid value "huge"',
+  );
+});
+
+test('holds a second tab until the first one closes', async ({
+  context,
+  page,
+}) => {
+  await openPreview(page, { seed: 'sample' });
+  const secondPage = await context.newPage();
+
+  await loadPreview(secondPage);
+  await expect(secondPage.getByText('open in another tab')).toBeVisible();
+  await page.close();
+
+  await expect(locateApp(secondPage).getByText('World atlas')).toBeVisible();
+});

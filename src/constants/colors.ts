@@ -64,3 +64,12 @@ export const AVATAR_COLORS = [
   '#5B5E8C',
   '#476B8A',
 ] as const;
+
+export const MARK_COLORS = {
+  arrow: '#E9AD4A',
+  parcelTop: '#FFFFFF',
+  parcelFront: '#E9F0EE',
+  parcelSide: '#BFD7D1',
+  tapeTop: '#F0C274',
+  tapeSide: '#E0A23E',
+};

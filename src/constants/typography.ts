@@ -33,7 +33,8 @@ export type TextVariant =
   | 'body'
   | 'label'
   | 'secondary'
-  | 'caption';
+  | 'caption'
+  | 'tabLabel';
 
 export type TypeScale = Record<TextVariant, TextFace>;
 
@@ -59,6 +60,7 @@ function createTypeScale(
     label: createFace(fonts.semiBold, 13, 18),
     secondary: createFace(fonts.regular, 13, 18),
     caption: createFace(fonts.semiBold, 12, 16),
+    tabLabel: createFace(fonts.regular, 12, 16),
   };
 }
 

@@ -46,13 +46,14 @@ export async function listItemsByIds(
   return rows.map(decodeItemRow);
 }
 
-/** Lists one person's active items in both directions, oldest loan first. */
+/** Lists one person's active items: lent before borrowed, oldest loan first. */
 export async function listActiveItemsOfPerson(
   executor: SqlExecutor,
   personId: string,
 ): Promise<LabeledItem[]> {
   const rows = await executor.queryRows<ItemRow<LabeledItem>>(
-    `${SELECT_LABELED_ITEMS} WHERE personId = ? AND returnedAt IS NULL ORDER BY loanDate, rowid`,
+    `${SELECT_LABELED_ITEMS} WHERE personId = ? AND returnedAt IS NULL 
+     ORDER BY direction = 'borrowed', loanDate, rowid`,
     [personId],
   );
   return rows.map(decodeItemRow);

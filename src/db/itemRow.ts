@@ -56,6 +56,7 @@ export const SELECT_ITEMS = `SELECT ${MODEL_COLUMNS.join(', ')} FROM items`;
 export const SELECT_LABELED_ITEMS = `
   SELECT ${MODEL_COLUMNS.join(', ')},
     (SELECT name FROM people WHERE people.id = personId) AS personName,
+    (SELECT phone FROM people WHERE people.id = personId) AS personPhone,
     (SELECT name FROM categories WHERE categories.id = categoryId) AS categoryName,
     (SELECT icon FROM categories WHERE categories.id = categoryId) AS categoryIcon
   FROM items`;

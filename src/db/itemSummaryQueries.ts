@@ -3,7 +3,13 @@ import type { Direction } from '../domain/item';
 import type { DirectionSummary } from '../domain/itemList';
 import type { Money } from '../domain/money';
 import type { SqlExecutor } from '../types/database';
+import { countActiveItems } from './itemRepository';
 import { querySingleRow, type SqlFragment } from './statements';
+
+type SummaryRow = Omit<
+  DirectionSummary,
+  'totals' | 'hasHistory' | 'usedSlotCount'
+> & { hasHistory: number };
 
 /** Sums the outstanding amounts of the active items that match `condition`, per currency. */
 function sumOutstandingAmounts(
@@ -35,17 +41,23 @@ export async function getDirectionSummary(
   today: CalendarDate,
 ): Promise<DirectionSummary> {
   const activeItems = 'items WHERE returnedAt IS NULL AND direction = ?1';
-  const counts = await querySingleRow<Omit<DirectionSummary, 'totals'>>(
+  const counts = await querySingleRow<SummaryRow>(
     executor,
     `SELECT
        (SELECT count(*) FROM ${activeItems}) AS activeCount,
        (SELECT count(*) FROM ${activeItems} AND dueDate < ?2) AS overdueCount,
-       (SELECT min(dueDate) FROM ${activeItems} AND dueDate >= ?2) AS nextDueDate`,
+       (SELECT min(dueDate) FROM ${activeItems} AND dueDate >= ?2) AS nextDueDate,
+       EXISTS (SELECT 1 FROM items WHERE returnedAt IS NOT NULL AND direction = ?1) AS hasHistory`,
     [direction, today],
   );
   const totals = await sumOutstandingAmounts(executor, {
     sql: 'direction = ?',
     parameters: [direction],
   });
-  return { ...counts, totals };
+  return {
+    ...counts,
+    totals,
+    hasHistory: counts.hasHistory === 1,
+    usedSlotCount: await countActiveItems(executor),
+  };
 }

@@ -2,9 +2,10 @@ import type { BackupErrorCode } from './backup/backupErrorCode';
 import type { CsvErrorCode } from './csv/csvErrorCode';
 import type { ProFeature } from './pro';
 
-/** Each code is a key of the `errors` translation namespace. */
+/** `translateError` has a sentence for each code. */
 export type ErrorCode =
   | 'unexpected'
+  | 'cancelled'
   | 'diskFull'
   | 'databaseTooNew'
   | 'databaseUnavailable'

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import {
   countCalendarDays,
   toCalendarDate,
@@ -14,7 +13,7 @@ export type Direction = (typeof DIRECTIONS)[number];
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 500;
 
-// A schema's message is a key of the `validation` translation namespace.
+// A schema's message is a key of the `errors` translation namespace.
 export const titleSchema = userTextSchema
   .min(1, 'titleRequired')
   .max(MAX_TITLE_LENGTH, 'tooLong');
@@ -58,9 +57,10 @@ export interface Item {
   updatedAt: Instant;
 }
 
-/** An item with the values of its person and category that a row displays. */
+/** An item with the values of its person and category that screens need. */
 export interface LabeledItem extends Item {
   personName: string;
+  personPhone: string | null;
   categoryName: string;
   categoryIcon: CategoryIconName;
 }

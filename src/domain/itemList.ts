@@ -35,4 +35,8 @@ export interface DirectionSummary {
   nextDueDate: CalendarDate | null;
   /** Outstanding amounts, one for each currency. */
   totals: Money[];
+  /** Whether the direction has a returned item. */
+  hasHistory: boolean;
+  /** The active items of both directions, which the free tier limits. */
+  usedSlotCount: number;
 }

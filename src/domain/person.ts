@@ -51,6 +51,10 @@ export const personReferenceSchema = z.object({
 
 export type PersonReference = z.infer<typeof personReferenceSchema>;
 
+export function toPersonReference({ id, name }: Person): PersonReference {
+  return { name, personId: id, contact: null };
+}
+
 /** The values of the person form. An unknown `id` adds a person. */
 export const personDraftSchema = z.object({
   id: z.string(),

@@ -2,6 +2,7 @@ import {
   createContext,
   useEffect,
   useEffectEvent,
+  useId,
   type Dispatch,
   type SetStateAction,
 } from 'react';
@@ -9,15 +10,19 @@ import { Keyboard } from 'react-native';
 import { useDependencies } from './useDependencies';
 import { useRequiredContext } from './useRequiredContext';
 
-/** The number of open sheets and dialogs, as the result of `useState`. */
-export const OverlayCountContext = createContext<
-  [number, Dispatch<SetStateAction<number>>] | undefined
+/** The ids of the open sheets and dialogs, topmost last, as the result of `useState`. */
+export const OverlayStackContext = createContext<
+  [string[], Dispatch<SetStateAction<string[]>>] | undefined
 >(undefined);
 
-/** Registers the calling component as an open sheet or dialog, which Android's Back button closes. */
-export function useOverlay(onClose: () => void): void {
+/**
+ * Registers the calling component as an open sheet or dialog, which Android's Back
+ * button closes. Returns its id in the stack.
+ */
+export function useOverlay(onClose: () => void): string {
   const { device } = useDependencies();
-  const [, setOverlayCount] = useRequiredContext(OverlayCountContext);
+  const [, setOverlayIds] = useRequiredContext(OverlayStackContext);
+  const overlayId = useId();
   const handleBackButton = useEffectEvent(onClose);
 
   useEffect(
@@ -27,12 +32,14 @@ export function useOverlay(onClose: () => void): void {
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayCount(count => count + 1);
-    return () => setOverlayCount(count => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds(ids => [...ids, overlayId]);
+    return () => setOverlayIds(ids => ids.filter(id => id !== overlayId));
+  }, [overlayId, setOverlayIds]);
+
+  return overlayId;
 }
 
-export function useOverlayCount(): number {
-  const [overlayCount] = useRequiredContext(OverlayCountContext);
-  return overlayCount;
+export function useTopOverlayId(): string | undefined {
+  const [overlayIds] = useRequiredContext(OverlayStackContext);
+  return overlayIds.at(-1);
 }

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { toFailure } from '../domain/errors';
-import type validation from './locales/en/validation.json';
 
 export function translateError(t: TFunction, error: unknown): string {
   const { code, details } = toFailure(error);
@@ -17,6 +16,6 @@ export function translateFieldError(
 ): string | undefined {
   return (
     fieldError &&
-    t(`validation:${fieldError.message as keyof typeof validation}`)
+    t(`errors:${fieldError.message}`, { defaultValue: t('errors:unexpected') })
   );
 }

@@ -1,10 +1,6 @@
 import { listCategories } from '../db/categoryRepository';
 import { listItemPage, listTitleSuggestions } from '../db/itemListQueries';
-import {
-  countActiveItems,
-  getItem,
-  listActiveItemsOfPerson,
-} from '../db/itemRepository';
+import { getItem, listActiveItemsOfPerson } from '../db/itemRepository';
 import { getDirectionSummary } from '../db/itemSummaryQueries';
 import { listPersonSummaries, listRecentPeople } from '../db/personListQueries';
 import { listPeopleByName } from '../db/personRepository';
@@ -26,7 +22,6 @@ function createReadService<Result, Input = void>(
 export const readSettings = createReadService(getSettings);
 export const readCategories = createReadService(listCategories);
 export const readItem = createReadService(getItem);
-export const readActiveItemCount = createReadService(countActiveItems);
 export const readActiveItemsOfPerson = createReadService(
   listActiveItemsOfPerson,
 );

@@ -13,9 +13,10 @@ export type StackRoutes = {
   History: { direction: Direction };
   ItemDetail: { itemId: string };
   ItemEditor: { draft: ItemDraft; purpose: 'add' | 'addForPerson' | 'edit' };
+  Photo: { photoPath: string; title: string };
   PersonDetail: { personId: string };
   ShareItem: { itemId: string };
-  SharePerson: { personId: string };
+  SharePerson: { personId: string; name: string };
   /** `feature` is the locked feature that opened the paywall. */
   Paywall: { feature: ProFeature | null };
   Categories: undefined;

@@ -23,12 +23,15 @@ interface Props extends Omit<InputProps, 'onFocus' | 'onBlur'> {
   trailing?: ReactNode;
   /** The border colour without focus. 'error' stays while focused too. */
   borderColor?: ColorName;
+  /** Defaults to the direction of the interface. */
+  textDirection?: 'ltr' | 'rtl';
 }
 
 export function InputBox({
   leading,
   trailing,
   borderColor = 'inputBorder',
+  textDirection,
   style,
   ...inputProps
 }: Props): ReactElement {
@@ -61,7 +64,7 @@ export function InputBox({
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
-          styles[direction],
+          styles[textDirection ?? direction],
           inputProps.multiline && styles.multiline,
           { color: colors.text, fontFamily: typeScale.body.fontFamily },
           style,
@@ -95,6 +98,6 @@ const styles = StyleSheet.create({
   },
   multiline: { minHeight: 92, textAlignVertical: 'top' },
   // Unlike Text, TextInput does not take its alignment from the layout direction.
-  ltr: { textAlign: 'auto' },
+  ltr: { textAlign: 'left' },
   rtl: { textAlign: 'right' },
 });

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
+import { toFailure, type ErrorCode } from '../../domain/errors';
+import { DeletedState } from './DeletedState';
 import { ErrorState } from './ErrorState';
 import { ScrollContent } from './ScrollContent';
 import { Skeleton } from './Skeleton';
+
+const NOT_FOUND_CODES: ErrorCode[] = ['itemNotFound', 'personNotFound'];
 
 interface Props<Data> {
   query: { data?: Data; error?: unknown; refetch: () => unknown };
@@ -10,15 +14,19 @@ interface Props<Data> {
 
 /** Renders the error or loading state of `query`, or else `children` with its data. */
 export function QueryContent<Data>({
-  query,
+  query: { data, error, refetch },
   children,
 }: Props<Data>): ReactNode {
-  if (query.error !== undefined) {
+  if (error !== undefined) {
     return (
       <ScrollContent hasTabBar>
-        <ErrorState error={query.error} onRetry={query.refetch} />
+        {NOT_FOUND_CODES.includes(toFailure(error).code) ? (
+          <DeletedState error={error} />
+        ) : (
+          <ErrorState error={error} onRetry={refetch} />
+        )}
       </ScrollContent>
     );
   }
-  return query.data === undefined ? <Skeleton /> : children(query.data);
+  return data === undefined ? <Skeleton /> : children(data);
 }

@@ -1,15 +1,25 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { SPACING } from '../../constants/layout';
-import { useBottomSpacing } from '../../hooks/useBottomSpacing';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useOverlay, useOverlayCount } from '../../hooks/useOverlay';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { useDiscardDialog } from '../../hooks/useDiscardDialog';
+import { useOverlay } from '../../hooks/useOverlay';
+import { SheetChangesContext } from '../../hooks/useSheetDiscardGuard';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
+import { SheetContent } from './SheetContent';
 
 interface Props {
   title: string;
@@ -26,12 +36,27 @@ export function Sheet({
   onClose,
   children,
 }: Props): ReactElement {
-  const { t } = useFormatter();
   const { top } = useSafeAreaInsets();
-  const { edgeOffset } = useBottomSpacing();
+  const confirmDiscard = useDiscardDialog();
   const sheetRef = useRef<BottomSheetModal>(null);
-  const isUnderDialog = useOverlayCount() > 1;
-  useOverlay(onClose);
+  const [hasChanges, setHasChanges] = useState(false);
+
+  const requestClose = useLatestCallback(async () => {
+    if (!hasChanges || (await confirmDiscard())) {
+      onClose();
+    }
+  });
+  const overlayId = useOverlay(requestClose);
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <SheetBackdrop
+        {...backdropProps}
+        overlayId={overlayId}
+        onPress={requestClose}
+      />
+    ),
+    [overlayId, requestClose],
+  );
 
   useEffect(() => sheetRef.current?.present(), []);
 
@@ -49,51 +74,26 @@ export function Sheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       topInset={top + SPACING.sm}
+      stackBehavior="push"
       keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
+      enablePanDownToClose={!hasChanges}
+      backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={null}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-hidden={isUnderDialog}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: edgeOffset }]}
+        <SheetContent
+          overlayId={overlayId}
+          title={title}
+          subtitle={subtitle}
+          onClose={requestClose}
         >
-          <View>
-            <View style={styles.header}>
-              <AppText role="heading" variant="header" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton
-                icon="x"
-                color="secondaryText"
-                label={t('common:exit.close')}
-                onPress={onClose}
-              />
-            </View>
-            {subtitle !== undefined && (
-              <AppText variant="secondary" color="secondaryText">
-                {subtitle}
-              </AppText>
-            )}
-          </View>
-          {children}
-        </View>
+          <SheetChangesContext value={setHasChanges}>
+            {children}
+          </SheetChangesContext>
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.gutter,
-  },
-  header: { flexDirection: 'row', marginEnd: -SPACING.sm },
-  title: { flex: 1, paddingTop: SPACING.sm },
-});

@@ -13,7 +13,7 @@ import { InputBox } from './InputBox';
 interface Props<Values extends FieldValues> extends ComponentProps<
   typeof InputBox
 > {
-  control: Control<Values>;
+  control: Control<Values, unknown, FieldValues>;
   name: FieldPathByValue<Values, string>;
   label: string;
   hint?: string;

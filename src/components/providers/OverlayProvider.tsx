@@ -5,7 +5,7 @@ import {
   type ReactElement,
 } from 'react';
 import { DialogContext, type DialogContent } from '../../hooks/useDialog';
-import { OverlayCountContext } from '../../hooks/useOverlay';
+import { OverlayStackContext } from '../../hooks/useOverlay';
 import { ToastContext, type ToastMessage } from '../../hooks/useToast';
 import { Dialog } from '../common/Dialog';
 import { Toast } from '../common/Toast';
@@ -17,7 +17,7 @@ interface OpenDialog {
 
 /** Renders the one dialog and the one toast above `children`. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
-  const overlayCountState = useState(0);
+  const overlayStackState = useState<string[]>([]);
   const [toast, setToast] = useState<ToastMessage | null>(null);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
 
@@ -34,12 +34,12 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   }
 
   return (
-    <OverlayCountContext value={overlayCountState}>
+    <OverlayStackContext value={overlayStackState}>
       <ToastContext value={setToast}>
         <DialogContext value={showDialog}>{children}</DialogContext>
       </ToastContext>
       {toast && <Toast message={toast} onClose={closeToast} />}
       {dialog && <Dialog content={dialog.content} onClose={closeDialog} />}
-    </OverlayCountContext>
+    </OverlayStackContext>
   );
 }

@@ -7,7 +7,7 @@ import { reviseItem } from './reviseItem';
 
 export async function changeDueDate(
   dependencies: Dependencies,
-  { itemId, dueDate }: { itemId: string; dueDate: CalendarDate },
+  { itemId, dueDate }: { itemId: string; dueDate: CalendarDate | null },
 ): Promise<void> {
   await commitChange(dependencies, async executor => {
     const item = await getItem(executor, itemId);

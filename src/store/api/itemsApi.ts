@@ -13,7 +13,6 @@ import {
 } from '../../services/items/returns';
 import { saveItem } from '../../services/items/saveItem';
 import {
-  readActiveItemCount,
   readDirectionSummary,
   readItem,
   readItemPage,
@@ -25,7 +24,6 @@ export const {
   useListItemsInfiniteQuery,
   useGetItemQuery,
   useGetDirectionSummaryQuery,
-  useGetActiveItemCountQuery,
   useListTitleSuggestionsQuery,
   useSaveItemMutation,
   useDeleteItemMutation,
@@ -56,10 +54,6 @@ export const {
     }),
     getDirectionSummary: build.query({
       queryFn: callService(readDirectionSummary),
-      providesTags: ['Records'],
-    }),
-    getActiveItemCount: build.query({
-      queryFn: callService(readActiveItemCount),
       providesTags: ['Records'],
     }),
     listTitleSuggestions: build.query({

@@ -18,7 +18,10 @@ export const serviceApi = createApi({
 /** Returns a `queryFn` that calls `service` and converts an exception to a `Failure`. */
 export function callService<Result, Input = void>(
   service: Service<Input, Result>,
-): (input: Input, api: { extra: unknown }) => Promise<EndpointResult<Result>> {
+): (
+  input: NoInfer<Input>,
+  api: { extra: unknown },
+) => Promise<EndpointResult<Result>> {
   return async (input, { extra }) => {
     try {
       const result = await service(extra as Dependencies, input);

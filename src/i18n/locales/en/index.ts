@@ -10,7 +10,6 @@ import people from './people.json';
 import pro from './pro.json';
 import reminders from './reminders.json';
 import settings from './settings.json';
-import validation from './validation.json';
 
 export const en = {
   backup,
@@ -25,5 +24,4 @@ export const en = {
   pro,
   reminders,
   settings,
-  validation,
 };

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { v4 as generateUuid } from 'uuid';
+import {
+  CATEGORY_ICON_NAMES,
+  categoryDraftSchema,
+  MAX_CATEGORY_NAME_LENGTH,
+  type Category,
+  type CategoryDraft,
+} from '../../domain/category';
+import { useCategoryActions } from '../../hooks/useCategoryActions';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { ChoiceGrid } from '../common/ChoiceGrid';
+import { Field } from '../common/Field';
+import { TextField } from '../common/TextField';
+
+interface Props {
+  /** Null adds a category. */
+  category: Category | null;
+  onDone: () => void;
+}
+
+export function CategoryForm({ category, onDone }: Props): ReactElement {
+  const { t } = useFormatter();
+  const [categoryId] = useState(() => category?.id ?? generateUuid());
+  const { control, formState, handleSubmit, setError } = useForm<CategoryDraft>(
+    {
+      resolver: zodResolver(categoryDraftSchema),
+      defaultValues: {
+        id: categoryId,
+        name: category?.name ?? '',
+        icon: category?.icon ?? 'package',
+      },
+    },
+  );
+  const { field: iconField } = useController({ control, name: 'icon' });
+  const { submitDraft, removeCategory } = useCategoryActions({
+    onDone,
+    onDuplicateName: () =>
+      setError(
+        'name',
+        { message: 'duplicateCategoryName' },
+        { shouldFocus: true },
+      ),
+  });
+  useSheetDiscardGuard(formState.isDirty);
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        label={t('categories:name')}
+        maxLength={MAX_CATEGORY_NAME_LENGTH}
+        enterKeyHint="done"
+      />
+      <Field label={t('categories:icon')}>
+        <ChoiceGrid
+          layout="icon"
+          choices={CATEGORY_ICON_NAMES.map(icon => ({
+            value: icon,
+            icon,
+            label: t(`categories:icons.${icon}`),
+          }))}
+          selectedValue={iconField.value}
+          onSelect={iconField.onChange}
+        />
+      </Field>
+      <ButtonRow>
+        {category && (
+          <Button
+            variant="plainDestructive"
+            icon="trash"
+            label={t('common:delete')}
+            onPress={() => removeCategory(category)}
+          />
+        )}
+        <Button
+          label={t('common:save')}
+          isBusy={formState.isSubmitting}
+          onPress={handleSubmit(submitDraft)}
+        />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+const { format } = require('node:util');
+
+require('react-native-gesture-handler/jestSetup');
+require('@shopify/flash-list/jestSetup');
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+require('react-native-reanimated').setUpTests();
+
+// The test renderer has no native views, which the bottom sheet reports.
+const EXPECTED_WARNING = "Couldn't find the scrollable node handle id!";
+
+function failOnConsoleMessage(...parts) {
+  if (parts[0] !== EXPECTED_WARNING) {
+    throw new Error(`unexpected console message: ${format(...parts)}`);
+  }
+}
+
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation(failOnConsoleMessage);
+  jest.spyOn(console, 'warn').mockImplementation(failOnConsoleMessage);
+});

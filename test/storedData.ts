@@ -1,0 +1,36 @@
+import { listCategories } from '../src/db/categoryRepository';
+import { listItemBatch } from '../src/db/itemRepository';
+import { listAllPeople } from '../src/db/personRepository';
+import { PHOTO_DIRECTORY } from '../src/services/files/photoFiles';
+import type { Dependencies } from '../src/types/dependencies';
+
+const NO_LIMIT = -1;
+
+/**
+ * Reads every record, with each photo's content in place of its path. Rejects when
+ * a referenced photo is missing.
+ */
+export function readStoredData({ database, documentFiles }: Dependencies) {
+  return database.runRead(async executor => {
+    const items = await listItemBatch(executor, 0, NO_LIMIT);
+    return {
+      people: await listAllPeople(executor),
+      categories: await listCategories(executor),
+      items: await Promise.all(
+        items.map(async ({ photoPath, ...item }) => ({
+          ...item,
+          photoBase64:
+            photoPath === null
+              ? null
+              : await documentFiles.readBase64(photoPath),
+        })),
+      ),
+    };
+  });
+}
+
+export function listPhotoFiles({
+  documentFiles,
+}: Dependencies): Promise<string[]> {
+  return documentFiles.listFiles(PHOTO_DIRECTORY);
+}

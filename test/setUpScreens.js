@@ -1,4 +1,5 @@
 const { format } = require('node:util');
+const { beforeEach } = require('@jest/globals');
 
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema } from './calendarDate';
-import { DIRECTIONS, isDueDateValid, noteSchema, titleSchema } from './item';
 import { MONEY_CATEGORY_ID } from './category';
+import { DIRECTIONS, isDueDateValid, noteSchema, titleSchema } from './item';
 import { currencySchema, parseAmountMinor } from './money';
 import { parseQuantity } from './outstanding';
 import { personReferenceSchema } from './person';

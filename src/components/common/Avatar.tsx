@@ -18,7 +18,7 @@ interface Props {
 
 function selectColor(name: string): string | undefined {
   const checksum = [...name].reduce(
-    (sum, character) => sum + character.charCodeAt(0),
+    (sum, character, index) => sum + character.charCodeAt(0) * (index + 1),
     0,
   );
   return AVATAR_COLORS[checksum % AVATAR_COLORS.length];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TONES, type Tone } from '../../constants/tones';
 import { RADIUS, SPACING } from '../../constants/layout';
+import { TONES, type Tone } from '../../constants/tones';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 

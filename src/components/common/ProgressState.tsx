@@ -35,3 +35,7 @@ export function ProgressState({
     </StateView>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { marginBottom: SPACING.gutter },
+});

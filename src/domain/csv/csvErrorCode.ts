@@ -1,1 +1,8 @@
-export type CsvErrorCode = 'csvNotUtf8';
+export type CsvErrorCode =
+  | 'csvNotUtf8'
+  | 'csvFileTooLarge'
+  | 'csvTooManyRows'
+  | 'csvTooManyColumns'
+  | 'csvTooFewColumns'
+  | 'csvInvalidQuote'
+  | 'csvNoRows';

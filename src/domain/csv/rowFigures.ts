@@ -1,0 +1,93 @@
+import { parseAmountMinor } from '../money';
+import { getOriginalValue, parseQuantity } from '../outstanding';
+import { resolveCurrency, splitAmountCell } from './amountCells';
+import { ENTRY_SEPARATOR, ENTRY_VALUE_SEPARATOR } from './csvFormat';
+import type { ParsedRow } from './importModel';
+import { readValue, RowError, type RowReader } from './rowReader';
+
+type RowAmount = Pick<ParsedRow, 'amountMinor' | 'currency'>;
+type RowFigures = RowAmount & Pick<ParsedRow, 'quantity' | 'partialReturns'>;
+
+function readAmount(reader: RowReader): RowAmount {
+  const text = readValue(reader, 'amount');
+  if (text === '') {
+    return { amountMinor: null, currency: null };
+  }
+  const { deviceCurrency, decimalSeparator } = reader.context;
+  const { numberText, currencyLabel } = splitAmountCell(text);
+  const currencyText = readValue(reader, 'currency');
+  const labels = [currencyLabel, currencyText].filter(label => label !== '');
+  const currency = resolveCurrency(labels, deviceCurrency);
+  if (currency === null) {
+    throw new RowError(
+      'invalidCurrency',
+      currencyText === '' ? 'amount' : 'currency',
+    );
+  }
+  const amountMinor = parseAmountMinor(numberText, currency, decimalSeparator);
+  if (amountMinor === null) {
+    throw new RowError('invalidAmount', 'amount');
+  }
+  if (labels.length === 0) {
+    reader.assumptions.push('currency');
+  }
+  return { amountMinor, currency };
+}
+
+function readQuantity(reader: RowReader): number | null {
+  const text = readValue(reader, 'quantity');
+  if (text === '') {
+    return null;
+  }
+  const quantity = parseQuantity(text);
+  if (quantity === null) {
+    throw new RowError('invalidQuantity', 'quantity');
+  }
+  return quantity;
+}
+
+function readPartialReturns(
+  reader: RowReader,
+  currency: string | null,
+): ParsedRow['partialReturns'] {
+  const text = readValue(reader, 'partialReturns');
+  if (text === '') {
+    return [];
+  }
+  const { parseDate, decimalSeparator } = reader.context;
+  return text.split(ENTRY_SEPARATOR).map(entry => {
+    const [dateText = '', valueText = '', extraPart] = entry.split(
+      ENTRY_VALUE_SEPARATOR,
+    );
+    const date = parseDate(dateText);
+    const value =
+      currency === null
+        ? parseQuantity(valueText)
+        : parseAmountMinor(valueText, currency, decimalSeparator);
+    if (date === null || value === null || extraPart !== undefined) {
+      throw new RowError('invalidPartialReturns', 'partialReturns');
+    }
+    return { date, value };
+  });
+}
+
+export function readFigures(
+  reader: RowReader,
+  returnedAt: ParsedRow['returnedAt'],
+): RowFigures {
+  const { amountMinor, currency } = readAmount(reader);
+  const quantity = readQuantity(reader);
+  if (amountMinor !== null && quantity !== null) {
+    throw new RowError('amountWithQuantity');
+  }
+  const partialReturns = readPartialReturns(reader, currency);
+  const outstandingValue = partialReturns.reduce(
+    (remainder, entry) => remainder - entry.value,
+    getOriginalValue({ amountMinor, quantity }) ?? 0,
+  );
+  const minimumValue = returnedAt === null ? 1 : 0;
+  if (partialReturns.length > 0 && outstandingValue < minimumValue) {
+    throw new RowError('excessPartialReturns');
+  }
+  return { amountMinor, currency, quantity, partialReturns };
+}

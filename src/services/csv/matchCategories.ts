@@ -1,0 +1,86 @@
+import { v4 as generateUuid } from 'uuid';
+import { listCategories } from '../../db/categoryRepository';
+import { getSettings } from '../../db/settingsRepository';
+import {
+  BUILT_IN_CATEGORY_IDS,
+  DEFAULT_CATEGORY_ID,
+  getNextSortOrder,
+  MONEY_CATEGORY_ID,
+  type Category,
+} from '../../domain/category';
+import type { ImportPreview, ParsedRow } from '../../domain/csv/importModel';
+import type { Language } from '../../domain/language';
+import { normalizeSearchText } from '../../domain/text';
+import { getTranslator } from '../../i18n';
+import type { SqlExecutor } from '../../types/database';
+import { memoizeByText } from './collections';
+
+export interface CategoryMatches extends Pick<
+  ImportPreview,
+  'unknownCategoryNames' | 'movedToMoneyCount'
+> {
+  newCategories: Category[];
+  getCategoryId(row: ParsedRow): string;
+}
+
+/** A stored name overrides the translation of a built-in category. */
+function indexCategoryIds(
+  categories: Category[],
+  languages: readonly Language[],
+): Map<string, string> {
+  const translations = languages.map(getTranslator).flatMap(t =>
+    BUILT_IN_CATEGORY_IDS.map(id => ({
+      id,
+      name: t(`categories:builtIn.${id}`),
+    })),
+  );
+  return new Map(
+    [...translations, ...categories].map(({ id, name }) => [
+      normalizeSearchText(name),
+      id,
+    ]),
+  );
+}
+
+/** Built-in categories are recognized by their names in English and in `languages`. */
+export async function matchCategories(
+  executor: SqlExecutor,
+  rows: ParsedRow[],
+  languages: readonly Language[],
+): Promise<CategoryMatches> {
+  const { isPro } = await getSettings(executor);
+  const categories = await listCategories(executor);
+  const idByName = indexCategoryIds(categories, languages);
+  const normalizeName = memoizeByText(normalizeSearchText);
+  const firstSortOrder = getNextSortOrder(categories);
+  const unknownCategories: Category[] = [];
+  let movedToMoneyCount = 0;
+
+  for (const { categoryName: name, amountMinor } of rows) {
+    const categoryId = idByName.get(normalizeName(name));
+    if (amountMinor !== null) {
+      movedToMoneyCount += Number(categoryId !== MONEY_CATEGORY_ID);
+    } else if (categoryId === undefined && name !== '') {
+      const id = generateUuid();
+      const sortOrder = firstSortOrder + unknownCategories.length;
+      unknownCategories.push({
+        id,
+        name,
+        icon: 'package',
+        builtIn: false,
+        sortOrder,
+      });
+      idByName.set(normalizeName(name), isPro ? id : DEFAULT_CATEGORY_ID);
+    }
+  }
+
+  return {
+    newCategories: isPro ? unknownCategories : [],
+    unknownCategoryNames: unknownCategories.map(({ name }) => name),
+    movedToMoneyCount,
+    getCategoryId: ({ categoryName, amountMinor }) =>
+      amountMinor === null
+        ? (idByName.get(normalizeName(categoryName)) ?? DEFAULT_CATEGORY_ID)
+        : MONEY_CATEGORY_ID,
+  };
+}

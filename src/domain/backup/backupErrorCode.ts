@@ -1,1 +1,18 @@
-export type BackupErrorCode = 'notABackup';
+/** The `backup` translation namespace has a sentence for each code. */
+export type BackupErrorCode =
+  | 'notABackup'
+  | 'backupTruncated'
+  | 'backupMalformed'
+  | 'backupTooNew'
+  | 'backupInvalidPerson'
+  | 'backupInvalidCategory'
+  | 'backupInvalidItem'
+  | 'backupInvalidPreferences'
+  | 'backupDuplicateId'
+  | 'backupBrokenReference'
+  | 'backupOrphanPhoto'
+  | 'backupDamagedPhoto'
+  | 'backupTooLarge'
+  | 'backupTooManyRecords'
+  | 'backupValueTooLarge'
+  | 'backupNestedTooDeeply';

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { calendarDateSchema, instantSchema } from '../calendarDate';
+import {
+  CATEGORY_ICON_NAMES,
+  categoryNameSchema,
+  isBuiltInCategoryId,
+  MONEY_CATEGORY_ID,
+  type Category,
+  type CategoryIconName,
+} from '../category';
+import {
+  DIRECTIONS,
+  isDueDateValid,
+  isItemActive,
+  noteSchema,
+  titleSchema,
+} from '../item';
+import { amountMinorSchema, currencySchema } from '../money';
+import { getOutstandingValue, quantitySchema } from '../outstanding';
+import { personNameSchema, phoneSchema, type Person } from '../person';
+import { sanitizeText } from '../text';
+import type { BackupItem } from './backup';
+
+const MAX_ID_LENGTH = 128;
+
+/** Replaces an icon that a later release added to the icon set. */
+const FALLBACK_ICON: CategoryIconName = 'package';
+
+// SQLite would store an unsanitized id altered, and two such ids could collide.
+const idSchema = z
+  .string()
+  .min(1)
+  .max(MAX_ID_LENGTH)
+  .refine(id => id === sanitizeText(id));
+
+export const personRecordSchema: z.ZodType<Person> = z
+  .object({
+    id: idSchema,
+    name: personNameSchema,
+    phone: phoneSchema.nullable(),
+    createdAt: instantSchema,
+  })
+  .transform(person => ({
+    ...person,
+    phone: person.phone || null,
+    contactId: null,
+  }));
+
+export const categoryRecordSchema: z.ZodType<Category> = z
+  .object({
+    id: idSchema,
+    name: categoryNameSchema,
+    icon: z.enum(CATEGORY_ICON_NAMES).catch(FALLBACK_ICON),
+    sortOrder: z.int(),
+  })
+  .transform(category => ({
+    ...category,
+    builtIn: isBuiltInCategoryId(category.id),
+  }));
+
+function isFigureValid({
+  categoryId,
+  amountMinor,
+  currency,
+  quantity,
+}: BackupItem): boolean {
+  const excludedFigure =
+    categoryId === MONEY_CATEGORY_ID ? quantity : amountMinor;
+  return (
+    excludedFigure === null && (amountMinor === null) === (currency === null)
+  );
+}
+
+function arePartialReturnsValid(item: BackupItem): boolean {
+  const entryIds = item.partialReturns.map(entry => entry.id);
+  const outstandingValue = getOutstandingValue(item);
+  if (outstandingValue === null) {
+    return entryIds.length === 0;
+  }
+  const minimumValue = isItemActive(item) ? 1 : 0;
+  return (
+    outstandingValue >= minimumValue &&
+    new Set(entryIds).size === entryIds.length
+  );
+}
+
+const partialReturnSchema = z.object({
+  id: idSchema,
+  date: calendarDateSchema,
+  value: z.int().min(1),
+});
+
+export const itemRecordSchema: z.ZodType<BackupItem> = z
+  .object({
+    id: idSchema,
+    direction: z.enum(DIRECTIONS),
+    title: titleSchema,
+    personId: idSchema,
+    categoryId: idSchema,
+    note: noteSchema.nullable(),
+    hasPhoto: z.boolean().optional(),
+    photoPath: z.unknown().optional(),
+    loanDate: calendarDateSchema,
+    dueDate: calendarDateSchema.nullable(),
+    remind3: z.boolean(),
+    remind7: z.boolean(),
+    returnedAt: instantSchema.nullable(),
+    amountMinor: amountMinorSchema.nullable().default(null),
+    currency: currencySchema.nullable().default(null),
+    quantity: quantitySchema.nullable().default(null),
+    partialReturns: z.array(partialReturnSchema).default([]),
+    lastAskedAt: instantSchema.nullable().default(null),
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+  })
+  .transform(({ hasPhoto, photoPath, ...item }) => ({
+    ...item,
+    note: item.note || null,
+    // A path belongs to another device. It shows only that a photo existed.
+    hasPhoto: hasPhoto ?? Boolean(photoPath),
+  }))
+  .refine(isDueDateValid, { path: ['dueDate'] })
+  .refine(isFigureValid, { path: ['categoryId'] })
+  .refine(arePartialReturnsValid, { path: ['partialReturns'] });

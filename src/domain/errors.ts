@@ -15,6 +15,7 @@ export type ErrorCode =
   | 'personHasActiveItems'
   | 'loanDateInFuture'
   | 'loanDateAfterReturn'
+  | 'dueBeforeLoan'
   | 'returnDateOutOfRange'
   | 'exceedsOutstanding'
   | 'conflictsWithPartialReturns'

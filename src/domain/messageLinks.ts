@@ -7,7 +7,10 @@ function encodeText(text: string): string {
 
 /** Returns '' for text that is not a single number, such as "555 1234 or 555 9876". */
 function toSmsRecipient(phone: string): string {
-  const compactPhone = convertToAsciiDigits(phone).replace(/[\s()./-]/g, '');
+  const compactPhone = convertToAsciiDigits(phone).replace(
+    /[\s()./\p{Pd}]/gu,
+    '',
+  );
   return /^\+?\d+$/.test(compactPhone) ? compactPhone : '';
 }
 

@@ -29,6 +29,7 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,\s'’]\d{2,3})*[,\s'’]\d{3})(?:\.(\d*))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d*))?$/,
 };
+const DIGIT_GROUP_LENGTH = 3;
 const ARABIC_DECIMAL_SEPARATOR = '٫';
 const ARABIC_GROUP_SEPARATOR = '٬';
 
@@ -62,7 +63,11 @@ export function parseAmountMinor(
 
   const [, integerPart = '', fractionPart = ''] = match;
   const decimalCount = getDecimalCount(currency);
-  if (Number(fractionPart.slice(decimalCount)) !== 0) {
+  const excessDigits = fractionPart.slice(decimalCount);
+  // "1.500" EUR can mean 1.50 or 1500, so it is refused like "1.234".
+  const isAmbiguous =
+    excessDigits !== '' && fractionPart.length === DIGIT_GROUP_LENGTH;
+  if (isAmbiguous || Number(excessDigits) !== 0) {
     return null;
   }
   const amountMinor = Number(

@@ -15,6 +15,7 @@ const SEARCH_REPLACEMENTS: Record<string, string> = {
   ة: 'ه',
   '‘': "'",
   '’': "'",
+  ʼ: "'",
   '“': '"',
   '”': '"',
   '„': '"',
@@ -23,9 +24,9 @@ const REPLACED_CHARACTERS = new RegExp(
   `[${Object.keys(SEARCH_REPLACEMENTS).join('')}]`,
   'g',
 );
-/** Accents, Arabic vowel marks and tatweel, and invisible direction marks. */
+/** Accents, Arabic vowel marks and tatweel, and invisible format characters. */
 const IGNORED_CHARACTERS =
-  /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|[\u0640\u061c\u200e\u200f]/g;
+  /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u0640|\p{Cf}/gu;
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Removes NUL, at which iOS truncates a bound SQL value, and lone surrogates. */

@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+import { buildItem } from '../../test/itemRecords';
+import { createFormatter } from './formatter';
+import { buildRequestMessage } from './requestMessage';
+
+const formatter = createFormatter('en', '2027-03-10');
+
+test.each([
+  [
+    'friendly',
+    null,
+    'Hi Sam, hope all is well! Could I have my Drill back? I lent it on 1 Mar. Thanks!',
+  ],
+  [
+    'friendly',
+    '2027-03-08',
+    'Hi Sam, hope all is well! Could I have my Drill back? I lent it on 1 Mar, due 8 Mar. Thanks!',
+  ],
+  [
+    'neutral',
+    null,
+    'Hello Sam, please return my Drill, lent on 1 Mar. Thank you.',
+  ],
+] as const)(
+  'builds the %s message for one item with dueDate %s',
+  (tone, dueDate, expected) => {
+    expect(
+      buildRequestMessage(formatter, tone, 'Sam', [buildItem({ dueDate })]),
+    ).toBe(expected);
+  },
+);
+
+test('builds one greeting and a bullet for each of several items', () => {
+  const items = [
+    buildItem({ dueDate: '2027-03-08' }),
+    buildItem({ title: 'Chairs', quantity: 6, loanDate: '2026-12-24' }),
+  ];
+
+  expect(
+    buildRequestMessage(formatter, 'friendly', 'Sam', items).split('\n'),
+  ).toEqual([
+    'Hi Sam, hope all is well! Could I have these back?',
+    '• Drill (lent 1 Mar, due 8 Mar)',
+    '• Chairs (×6) (lent 24 Dec 2026)',
+    'Thanks!',
+  ]);
+});
+
+test.each([
+  ['£40.00', { amountMinor: 6000, currency: 'GBP' }, 2000],
+  ['(2 of 6)', { quantity: 6 }, 4],
+])('asks for the outstanding figure %s', (expected, values, value) => {
+  const item = buildItem({
+    ...values,
+    partialReturns: [{ id: 'entry', date: '2027-03-05', value }],
+  });
+
+  expect(buildRequestMessage(formatter, 'friendly', 'Sam', [item])).toContain(
+    expected,
+  );
+});
+
+test.each([
+  ['ar', '15 يونيو'],
+  ['de', '15. Juni'],
+  ['es', '15 jun'],
+  ['fr', '15 juin'],
+] as const)(
+  'writes the date of a message in %s as "%s"',
+  (language, expected) => {
+    const items = [buildItem({ loanDate: '2027-06-15' })];
+
+    expect(
+      buildRequestMessage(
+        createFormatter(language, '2027-06-20'),
+        'neutral',
+        'Sam',
+        items,
+      ),
+    ).toContain(expected);
+  },
+);
+
+test('never interprets a name or title as template or replacement syntax', () => {
+  const textArbitrary = fc.string({
+    unit: fc.constantFrom(
+      '{{name}}',
+      '{{title}}',
+      '{{- dates}}',
+      '{{bullets}}',
+      '$t(common:save)',
+      '$&',
+      "$'",
+      '$',
+      '{',
+      '}',
+      '<b>',
+    ),
+    minLength: 1,
+  });
+
+  fc.assert(
+    fc.property(textArbitrary, textArbitrary, (name, title) => {
+      const items = [buildItem({ title }), buildItem({ title, quantity: 2 })];
+
+      expect(
+        buildRequestMessage(formatter, 'neutral', name, items).split('\n'),
+      ).toEqual([
+        `Hello ${name}, please return the following:`,
+        `• ${title} (lent 1 Mar)`,
+        `• ${title} (×2) (lent 1 Mar)`,
+        'Thank you.',
+      ]);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});

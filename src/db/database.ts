@@ -24,7 +24,8 @@ async function openMigratedConnection(
     await applyMigrations(connection);
     return connection;
   } catch (error) {
-    await connection?.closeConnection();
+    // A failure to close must not replace `error`.
+    await Promise.allSettled([connection?.closeConnection()]);
     throw error instanceof AppError
       ? error
       : new AppError(

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { replaceNotificationIds } from '../../db/reminderQueries';
+import type { Instant } from '../../domain/calendarDate';
 import type { Dependencies } from '../../types/dependencies';
 import type { Notifier, ScheduledNotification } from '../../types/notifier';
 import { createDeviceFormatter } from '../environment';
@@ -22,30 +23,59 @@ export async function getReminderStatus({
   return latestSyncs.get(notifier) ?? 'on';
 }
 
+/** Resolves to the ids that the notifier refused. A refusal does not stop later notifications. */
 async function scheduleNotifications(
   dependencies: Dependencies,
   notifications: ScheduledNotification[],
-): Promise<void> {
+): Promise<string[]> {
+  const { notifier } = dependencies;
   const { t } = createDeviceFormatter(dependencies);
-  await dependencies.notifier.registerLabels({
+  await notifier.registerLabels({
     channelName: t('reminders:title'),
     returnedAction: t('items:actions.returned'),
   });
+  const refusedIds: string[] = [];
   for (const notification of notifications) {
-    await dependencies.notifier.scheduleNotification(notification);
+    try {
+      await notifier.scheduleNotification(notification);
+    } catch {
+      refusedIds.push(notification.id);
+    }
   }
+  return refusedIds;
 }
 
-function recordNotificationIds(
+/** Never rejects: delivery does not depend on the ids, and the next sync rewrites them. */
+async function recordNotificationIds(
   { database }: Dependencies,
   notifications: ScheduledNotification[],
 ): Promise<void> {
   const itemNotifications = notifications.flatMap(({ id, target }) =>
     target.type === 'item' ? [{ id, itemId: target.itemId }] : [],
   );
-  return database.runTransaction(executor =>
-    replaceNotificationIds(executor, itemNotifications),
-  );
+  await Promise.allSettled([
+    database.runTransaction(executor =>
+      replaceNotificationIds(executor, itemNotifications),
+    ),
+  ]);
+}
+
+/**
+ * A past notification cannot be replaced. It therefore stays when the plan for its
+ * time has only changed between item reminders and their summary.
+ */
+function isStillPlanned(
+  pending: ScheduledNotification,
+  planned: ScheduledNotification[],
+  now: Instant,
+): boolean {
+  const isPast = pending.triggerAt <= now;
+  return planned
+    .filter(({ triggerAt }) => triggerAt === pending.triggerAt)
+    .some(
+      ({ id, target }) =>
+        id === pending.id || (isPast && target.type !== pending.target.type),
+    );
 }
 
 async function applyPlan(
@@ -56,27 +86,27 @@ async function applyPlan(
   const planned = await listPlannedNotifications(dependencies);
   const pending = await notifier.getPendingNotifications();
 
-  const plannedTimes = new Map(
-    planned.map(({ id, triggerAt }) => [id, triggerAt]),
-  );
-  for (const { id, triggerAt } of pending) {
-    if (plannedTimes.get(id) !== triggerAt) {
-      await notifier.cancelNotification(id);
+  const now = clock.getNow().toISOString();
+  for (const notification of pending) {
+    if (!isStillPlanned(notification, planned, now)) {
+      await notifier.cancelNotification(notification.id);
     }
   }
 
-  const now = clock.getNow().toISOString();
   const upcoming = planned.filter(({ triggerAt }) => triggerAt > now);
   if (!(await notifier.hasPermission())) {
     await recordNotificationIds(dependencies, []);
     return upcoming.length === 0 ? 'on' : 'off';
   }
-  await scheduleNotifications(
+  const refusedIds = await scheduleNotifications(
     dependencies,
     upcoming.filter(notification => needsScheduling(notification, pending)),
   );
-  await recordNotificationIds(dependencies, upcoming);
-  return 'on';
+  await recordNotificationIds(
+    dependencies,
+    upcoming.filter(({ id }) => !refusedIds.includes(id)),
+  );
+  return refusedIds.length === 0 ? 'on' : 'off';
 }
 
 function enqueueSync(

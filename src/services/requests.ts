@@ -60,9 +60,12 @@ export async function openRequest(
     return 'copied';
   }
   if (result === 'opened') {
-    await database.runTransaction(executor =>
-      setLastAskedAt(executor, request.itemIds, clock.getNow().toISOString()),
-    );
+    // The messenger is already open, so an error here would invite a second request.
+    await Promise.allSettled([
+      database.runTransaction(executor =>
+        setLastAskedAt(executor, request.itemIds, clock.getNow().toISOString()),
+      ),
+    ]);
   }
   return result;
 }

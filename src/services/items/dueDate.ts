@@ -1,5 +1,7 @@
 import { getItem, upsertItems } from '../../db/itemRepository';
 import type { CalendarDate } from '../../domain/calendarDate';
+import { AppError } from '../../domain/errors';
+import { isDueDateValid } from '../../domain/item';
 import type { Dependencies } from '../../types/dependencies';
 import { commitChange } from '../commitChange';
 import { requestNotificationPermissionOnce } from '../reminders/notificationPermission';
@@ -11,7 +13,14 @@ export async function changeDueDate(
 ): Promise<void> {
   await commitChange(dependencies, async executor => {
     const item = await getItem(executor, itemId);
-    await upsertItems(executor, [reviseItem(dependencies, item, { dueDate })]);
+    const revisedItem = reviseItem(dependencies, item, { dueDate });
+    if (!isDueDateValid(revisedItem)) {
+      throw new AppError(
+        'dueBeforeLoan',
+        `dueDate is ${dueDate}, expected >= ${item.loanDate}`,
+      );
+    }
+    await upsertItems(executor, [revisedItem]);
   });
   await requestNotificationPermissionOnce(dependencies);
 }

@@ -13,7 +13,10 @@ import { assertActiveItemLimit } from '../pro/gates';
 import { assertReturnDateAllowed, toReturnInstant } from './returns';
 import { reviseItem } from './reviseItem';
 
-/** An entry that leaves nothing outstanding returns the item. A repeated `entry.id` is ignored. */
+/**
+ * An entry that leaves nothing outstanding returns the item. A repeated `entry.id` is
+ * ignored. A returned item accepts an entry too, so that a removal can be undone.
+ */
 export function recordPartialReturn(
   dependencies: Dependencies,
   { itemId, entry }: { itemId: string; entry: PartialReturn },
@@ -23,7 +26,7 @@ export function recordPartialReturn(
     if (item.partialReturns.some(({ id }) => id === entry.id)) {
       return item;
     }
-    const maxValue = isItemActive(item) ? (getOutstandingValue(item) ?? 0) : 0;
+    const maxValue = getOutstandingValue(item) ?? 0;
     if (entry.value < 1 || entry.value > maxValue) {
       throw new AppError(
         'exceedsOutstanding',
@@ -39,9 +42,9 @@ export function recordPartialReturn(
     const revisedItem = reviseItem(dependencies, item, {
       partialReturns: [...item.partialReturns, entry],
       returnedAt:
-        entry.value === maxValue
+        isItemActive(item) && entry.value === maxValue
           ? toReturnInstant(dependencies, lastEntryDate)
-          : null,
+          : item.returnedAt,
     });
     await upsertItems(executor, [revisedItem]);
     return revisedItem;

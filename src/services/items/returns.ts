@@ -78,12 +78,16 @@ export function reopenItems(
   });
 }
 
+/** Does nothing when the item was reopened in the meantime. */
 export function correctReturnDate(
   dependencies: Dependencies,
   { itemId, date }: { itemId: string; date: CalendarDate },
 ): Promise<void> {
   return commitChange(dependencies, async executor => {
     const item = await getItem(executor, itemId);
+    if (isItemActive(item)) {
+      return;
+    }
     assertReturnDateAllowed(dependencies, date, getEarliestReturnDate(item));
     const closingEntry = findClosingEntry(item);
     const correctedItem = reviseItem(dependencies, item, {

@@ -50,7 +50,7 @@ function buildEditableFields(
 
 function assertLoanDateAllowed(
   dependencies: Dependencies,
-  { loanDate, returnedAt }: Item,
+  { loanDate, returnedAt, partialReturns }: Item,
 ): void {
   const today = getToday(dependencies);
   if (loanDate > today) {
@@ -59,10 +59,14 @@ function assertLoanDateAllowed(
       `loanDate is ${loanDate}, expected <= ${today}`,
     );
   }
-  if (returnedAt !== null && loanDate > toCalendarDate(returnedAt)) {
+  const earlierReturnDate = [
+    ...partialReturns.map(entry => entry.date),
+    ...(returnedAt === null ? [] : [toCalendarDate(returnedAt)]),
+  ].find(date => date < loanDate);
+  if (earlierReturnDate !== undefined) {
     throw new AppError(
       'loanDateAfterReturn',
-      `loanDate ${loanDate} is after returnedAt ${returnedAt}`,
+      `loanDate is ${loanDate}, expected <= return date ${earlierReturnDate}`,
     );
   }
 }
@@ -119,17 +123,47 @@ function buildEditedItem(
   return item;
 }
 
-/** Another item's photo is copied, so that deleting either item keeps the other's file. */
-async function preparePhotoPath(
+/**
+ * Resolves to the path of the new file, or to null when `photo` is absent or already
+ * the item's own. Another item's photo is copied, so that no two items share a file.
+ */
+async function writeNewPhoto(
   dependencies: Dependencies,
-  { photo }: ItemDraft,
-  oldPhotoPath: string | null,
+  { id, photo }: ItemDraft,
 ): Promise<string | null> {
   if (photo === null) {
     return null;
   }
-  const isUnchanged = photo.type === 'stored' && photo.path === oldPhotoPath;
-  return isUnchanged ? oldPhotoPath : writePhotoFile(dependencies, photo);
+  const storedItem = await dependencies.database.runRead(executor =>
+    findItem(executor, id),
+  );
+  const isOwnPhoto =
+    photo.type === 'stored' && photo.path === storedItem?.photoPath;
+  return isOwnPhoto ? null : writePhotoFile(dependencies, photo);
+}
+
+async function writeItemRow(
+  dependencies: Dependencies,
+  executor: SqlExecutor,
+  draft: ItemDraft,
+  newPhotoPath: string | null,
+): Promise<{ savedItem: Item; replacedPhotoPath: string | null }> {
+  const storedItem = await findItem(executor, draft.id);
+  // Read inside the transaction, because a concurrent save can replace the photo.
+  const storedPhotoPath = storedItem?.photoPath ?? null;
+  const photoPath =
+    draft.photo === null ? null : (newPhotoPath ?? storedPhotoPath);
+  const person = await resolvePerson(dependencies, executor, draft.person);
+  const fields = buildEditableFields(draft, person.id, photoPath);
+  const savedItem =
+    storedItem === null
+      ? await buildNewItem(dependencies, executor, fields)
+      : buildEditedItem(dependencies, storedItem, fields);
+  await upsertItems(executor, [savedItem]);
+  return {
+    savedItem,
+    replacedPhotoPath: photoPath === storedPhotoPath ? null : storedPhotoPath,
+  };
 }
 
 /** Adds the item, or edits it when `input.id` exists. A failure leaves no row or file behind. */
@@ -138,33 +172,17 @@ export async function saveItem(
   input: ItemDraft,
 ): Promise<Item> {
   const draft = itemDraftSchema.parse(input);
-  const oldItem = await dependencies.database.runRead(executor =>
-    findItem(executor, draft.id),
-  );
-  const oldPhotoPath = oldItem?.photoPath ?? null;
-  const photoPath = await preparePhotoPath(dependencies, draft, oldPhotoPath);
-  const hasPhotoChanged = photoPath !== oldPhotoPath;
+  const newPhotoPath = await writeNewPhoto(dependencies, draft);
 
-  const savedItem = await commitChange(dependencies, async executor => {
-    const storedItem = await findItem(executor, draft.id);
-    const person = await resolvePerson(dependencies, executor, draft.person);
-    const fields = buildEditableFields(draft, person.id, photoPath);
-    const item =
-      storedItem === null
-        ? await buildNewItem(dependencies, executor, fields)
-        : buildEditedItem(dependencies, storedItem, fields);
-    await upsertItems(executor, [item]);
-    return item;
-  }).catch(async (error: unknown) => {
-    if (hasPhotoChanged) {
-      await deletePhotoFiles(dependencies, [photoPath]);
-    }
+  const { savedItem, replacedPhotoPath } = await commitChange(
+    dependencies,
+    executor => writeItemRow(dependencies, executor, draft, newPhotoPath),
+  ).catch(async (error: unknown) => {
+    await deletePhotoFiles(dependencies, [newPhotoPath]);
     throw error;
   });
 
-  if (hasPhotoChanged) {
-    await deletePhotoFiles(dependencies, [oldPhotoPath]);
-  }
+  await deletePhotoFiles(dependencies, [replacedPhotoPath]);
   if (savedItem.dueDate !== null) {
     await requestNotificationPermissionOnce(dependencies);
   }

@@ -34,10 +34,12 @@ async function resolveContact(
     dependencies.device.getLocale().regionCode,
   );
   // A restored or typed person has no contactId, and is recognized by name and phone.
+  // Without a phone, a namesake who is linked to another contact is another person.
   const knownPerson =
     (await findPersonByContactId(executor, contactId)) ??
     (await listPeopleByName(executor, name)).find(
-      person => person.phone === phone,
+      person =>
+        person.phone === phone && (phone !== null || person.contactId === null),
     );
   if (knownPerson === undefined) {
     return addPerson(dependencies, executor, {

@@ -19,7 +19,11 @@ import { getOptions } from './previewOptions';
 import { addFaultInjection } from './standIns/previewDatabase';
 
 function renderApp(dependencies: Dependencies): void {
-  const { language } = getOptions();
+  const { language, textScale } = getOptions();
+  getPageElement('root').style.setProperty(
+    'text-size-adjust',
+    `${textScale * 100}%`,
+  );
   // react-native-web resolves start and end from `dir`, as a phone does from its language.
   const localeProps = { lang: language, dir: getLayoutDirection(language) };
   registerRootComponent(() => (
@@ -47,6 +51,9 @@ async function startPreview(): Promise<void> {
   );
 }
 
-startPreview().catch((error: Error) => {
-  setLaunchMessage(`The preview could not start.\n${error.message}`);
-});
+function showLaunchError({ message }: Error | ErrorEvent): void {
+  setLaunchMessage(`The preview could not start.\n${message}`);
+}
+
+window.addEventListener('error', showLaunchError);
+startPreview().catch(showLaunchError);

@@ -21,6 +21,8 @@ const previewOptionsSchema = z.object({
   language: z
     .enum(LANGUAGES)
     .default(() => selectLanguage(navigator.languages)),
+  /** Chromium applies it only on a phone or with mobile emulation. */
+  textScale: z.coerce.number().positive().default(1),
   os: z.enum(['ios', 'android']).default('ios'),
   notifications: z.enum(['allowed', 'denied', 'failing']).default('allowed'),
   photos: z.enum(['allowed', 'denied', 'unavailable']).default('allowed'),

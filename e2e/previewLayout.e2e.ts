@@ -82,3 +82,18 @@ test('holds a second tab until the first one closes', async ({
 
   await expect(locateApp(secondPage).getByText('World atlas')).toBeVisible();
 });
+
+test.describe('with mobile emulation', () => {
+  test.use({ isMobile: true });
+
+  test('doubles the 28-point screen title with textScale=2', async ({
+    page,
+  }) => {
+    await openPreview(page, { seed: 'sample', textScale: '2' });
+
+    await expect(page.getByRole('heading', { name: 'Lent' })).toHaveCSS(
+      'font-size',
+      '56px',
+    );
+  });
+});

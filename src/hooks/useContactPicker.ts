@@ -1,5 +1,5 @@
 import { MAX_PERSON_NAME_LENGTH, type PersonReference } from '../domain/person';
-import { useActionRunner } from './useActionRunner';
+import { useExclusiveActionRunner } from './useExclusiveActionRunner';
 import { useDependencies } from './useDependencies';
 import { useDialog } from './useDialog';
 import { useFormatter } from './useFormatter';
@@ -18,7 +18,7 @@ export function useContactPicker({
   const { t } = useFormatter();
   const { contactPicker, linkOpener } = useDependencies();
   const showDialog = useDialog();
-  const runAction = useActionRunner();
+  const runAction = useExclusiveActionRunner();
 
   async function explainDenial(): Promise<void> {
     const shouldOpenSettings = await showDialog({

@@ -1,12 +1,12 @@
 import { useShareImageMutation } from '../store/api/sharingApi';
 import type { CaptureTarget } from '../types/images';
-import { useActionRunner } from './useActionRunner';
+import { useExclusiveActionRunner } from './useExclusiveActionRunner';
 
 export function useImageSharing(): {
   isSharing: boolean;
   shareView: (target: CaptureTarget) => Promise<void>;
 } {
-  const runAction = useActionRunner();
+  const runAction = useExclusiveActionRunner();
   const [shareImage, { isLoading }] = useShareImageMutation();
   return {
     isSharing: isLoading,

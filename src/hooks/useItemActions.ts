@@ -46,7 +46,10 @@ export function useItemActions(item: Item): ItemActions {
   }
 
   function moveReturnDate(date: CalendarDate): Promise<void> {
-    return runAction(() => correctReturnDate({ itemId, date }).unwrap());
+    return runAction(async () => {
+      await correctReturnDate({ itemId, date }).unwrap();
+      showToast({ text: t('common:saved', { name: item.title }) });
+    });
   }
 
   function addEntry(entry: PartialReturn, onSaved?: () => void): Promise<void> {

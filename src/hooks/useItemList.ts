@@ -8,12 +8,11 @@ export interface ItemListResult {
   data: LabeledItem[] | undefined;
   error: unknown;
   hasNextPage: boolean;
-  refetch(): unknown;
   loadNextPage(): void;
 }
 
 export function useItemList(query: ItemListQuery): ItemListResult {
-  const { data, error, hasNextPage, refetch, fetchNextPage } =
+  const { data, error, hasNextPage, fetchNextPage } =
     useListItemsInfiniteQuery(query);
   const items = useMemo(() => data?.pages.flat(), [data]);
 
@@ -23,5 +22,5 @@ export function useItemList(query: ItemListQuery): ItemListResult {
     }
   }
 
-  return { data: items, error, hasNextPage, refetch, loadNextPage };
+  return { data: items, error, hasNextPage, loadNextPage };
 }

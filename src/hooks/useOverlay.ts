@@ -1,45 +1,64 @@
 import {
   createContext,
   useEffect,
-  useEffectEvent,
   useId,
   type Dispatch,
   type SetStateAction,
 } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useDependencies } from './useDependencies';
 import { useRequiredContext } from './useRequiredContext';
 
-/** The ids of the open sheets and dialogs, topmost last, as the result of `useState`. */
+/** Resolves to false when the user chooses to keep unsaved changes instead. */
+type RequestClose = () => Promise<boolean>;
+
+/** An open sheet or dialog. */
+export interface Overlay {
+  id: string;
+  requestClose: RequestClose;
+}
+
+/** The open overlays, topmost last, as the result of `useState`. */
 export const OverlayStackContext = createContext<
-  [string[], Dispatch<SetStateAction<string[]>>] | undefined
+  [Overlay[], Dispatch<SetStateAction<Overlay[]>>] | undefined
 >(undefined);
+
+export const OverlayCloserContext = createContext<RequestClose | undefined>(
+  undefined,
+);
 
 /**
  * Registers the calling component as an open sheet or dialog, which Android's Back
  * button closes. Returns its id in the stack.
  */
-export function useOverlay(onClose: () => void): string {
+export function useOverlay(onRequestClose: RequestClose): string {
   const { device } = useDependencies();
-  const [, setOverlayIds] = useRequiredContext(OverlayStackContext);
-  const overlayId = useId();
-  const handleBackButton = useEffectEvent(onClose);
+  const [, setOverlays] = useRequiredContext(OverlayStackContext);
+  const id = useId();
+  const requestClose = useLatestCallback(onRequestClose);
 
   useEffect(
-    () => device.subscribeToBackButton(() => handleBackButton()),
-    [device],
+    () => device.subscribeToBackButton(requestClose),
+    [device, requestClose],
   );
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayIds(ids => [...ids, overlayId]);
-    return () => setOverlayIds(ids => ids.filter(id => id !== overlayId));
-  }, [overlayId, setOverlayIds]);
+    setOverlays(overlays => [...overlays, { id, requestClose }]);
+    return () =>
+      setOverlays(overlays => overlays.filter(overlay => overlay.id !== id));
+  }, [id, requestClose, setOverlays]);
 
-  return overlayId;
+  return id;
 }
 
 export function useTopOverlayId(): string | undefined {
-  const [overlayIds] = useRequiredContext(OverlayStackContext);
-  return overlayIds.at(-1);
+  const [overlays] = useRequiredContext(OverlayStackContext);
+  return overlays.at(-1)?.id;
+}
+
+/** Returns a function that closes every overlay, since one would cover a new screen. */
+export function useOverlayCloser(): RequestClose {
+  return useRequiredContext(OverlayCloserContext);
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { LabeledItem } from '../domain/item';
-import { useLazyListActiveItemsOfPersonQuery } from '../store/api/peopleApi';
+import { useLoadActiveItemsOfPersonMutation } from '../store/api/peopleApi';
 import { useActionRunner } from './useActionRunner';
 import { useReturnActions } from './useReturnActions';
 
@@ -17,7 +17,7 @@ interface PersonItemActions {
 export function usePersonItemActions(personId: string): PersonItemActions {
   const runAction = useActionRunner();
   const { returnItems } = useReturnActions();
-  const [listActiveItems] = useLazyListActiveItemsOfPersonQuery();
+  const [loadActiveItems] = useLoadActiveItemsOfPersonMutation();
   const [requestedItems, setRequestedItems] = useState<LabeledItem[]>([]);
 
   return {
@@ -26,12 +26,12 @@ export function usePersonItemActions(personId: string): PersonItemActions {
     returnItems,
     askForAll: () =>
       runAction(async () => {
-        const items = await listActiveItems(personId).unwrap();
+        const items = await loadActiveItems(personId).unwrap();
         setRequestedItems(items.filter(item => item.direction === 'lent'));
       }),
     returnAll: () =>
       runAction(async () => {
-        const items = await listActiveItems(personId).unwrap();
+        const items = await loadActiveItems(personId).unwrap();
         await returnItems(items.map(item => item.id));
       }),
   };

@@ -4,8 +4,10 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 import type { ProFeature } from '../domain/pro';
-import { useLazyGetSettingsQuery } from '../store/api/settingsApi';
+import { useLoadSettingsMutation } from '../store/api/settingsApi';
+import { useOverlayCloser } from './useOverlay';
 import { useRequiredContext } from './useRequiredContext';
 
 function waitUntilPaywallCloses(
@@ -32,24 +34,29 @@ function waitUntilPaywallCloses(
 export function useProGate(): (feature: ProFeature) => Promise<boolean> {
   // Unlike a screen's navigation object, the container outlives the calling screen.
   const navigation = useRequiredContext(NavigationContainerRefContext);
-  const [getSettings] = useLazyGetSettingsQuery({
+  const closeOverlays = useOverlayCloser();
+  const [loadSettings] = useLoadSettingsMutation({
     selectFromResult: () => ({}),
   });
 
   return useCallback(
     async feature => {
       async function hasPro(): Promise<boolean> {
-        const { data: settings } = await getSettings();
+        const { data: settings } = await loadSettings();
         return settings?.isPro === true;
       }
 
       if (await hasPro()) {
         return true;
       }
+      if (!(await closeOverlays())) {
+        return false;
+      }
+      Keyboard.dismiss();
       navigation.navigate('Paywall', { feature });
       await waitUntilPaywallCloses(navigation);
       return hasPro();
     },
-    [getSettings, navigation],
+    [closeOverlays, loadSettings, navigation],
   );
 }

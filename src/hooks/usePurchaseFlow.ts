@@ -81,14 +81,18 @@ export function usePurchaseFlow(): PurchaseFlow {
     setWasStopped(false);
   }
 
+  const notice = getNotice();
+
   return {
     displayPrice: product.data?.displayPrice,
     isWaiting,
     isTransacting,
-    notice: getNotice(),
-    error: isWaiting
-      ? undefined
-      : (purchase.error ?? restore.error ?? product.error),
+    notice,
+    // A notice is newer than a failed price request, whose error stays cached.
+    error:
+      isWaiting || notice !== null
+        ? undefined
+        : (purchase.error ?? restore.error ?? product.error),
     retryPrice() {
       clearResults();
       product.refetch();

@@ -1,6 +1,6 @@
 import type { ReturnRequest } from '../domain/request';
 import { useOpenRequestMutation } from '../store/api/sharingApi';
-import { useActionRunner } from './useActionRunner';
+import { useExclusiveActionRunner } from './useExclusiveActionRunner';
 import { useDependencies } from './useDependencies';
 import { useFormatter } from './useFormatter';
 import { useToast } from './useToast';
@@ -14,7 +14,7 @@ export function useRequestActions(onDone: () => void): RequestActions {
   const { t } = useFormatter();
   const { clipboard } = useDependencies();
   const showToast = useToast();
-  const runAction = useActionRunner();
+  const runAction = useExclusiveActionRunner();
   const [openRequest] = useOpenRequestMutation();
 
   return {

@@ -32,10 +32,6 @@ export function LaunchGate(): ReactElement {
     }
   }, [isSettled, systemUi]);
 
-  function refetchAll(): void {
-    queries.forEach(query => query.refetch());
-  }
-
   return (
     <ThemeProvider appearance={appearance}>
       <RootView>
@@ -44,9 +40,7 @@ export function LaunchGate(): ReactElement {
         ) : (
           <Screen>
             <TabHeader title={t('common:appName')} />
-            <QueryContent query={{ error, refetch: refetchAll }}>
-              {() => null}
-            </QueryContent>
+            <QueryContent query={{ error }}>{() => null}</QueryContent>
           </Screen>
         )}
       </RootView>

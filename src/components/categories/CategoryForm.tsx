@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import {
   CATEGORY_ICON_NAMES,
@@ -40,14 +41,23 @@ export function CategoryForm({ category, onDone }: Props): ReactElement {
   const { field: iconField } = useController({ control, name: 'icon' });
   const { submitDraft, removeCategory } = useCategoryActions({
     onDone,
-    onDuplicateName: () =>
-      setError(
-        'name',
-        { message: 'duplicateCategoryName' },
-        { shouldFocus: true },
-      ),
+    onDuplicateName: showDuplicateError,
   });
   useSheetDiscardGuard(formState.isDirty);
+
+  function showDuplicateError(): void {
+    setError(
+      'name',
+      { message: 'duplicateCategoryName' },
+      { shouldFocus: true },
+    );
+  }
+
+  function submitForm(): void {
+    // An invalid name is focused next, and scrolls into view only if it was blurred.
+    Keyboard.dismiss();
+    handleSubmit(submitDraft)();
+  }
 
   return (
     <>
@@ -82,7 +92,7 @@ export function CategoryForm({ category, onDone }: Props): ReactElement {
         <Button
           label={t('common:save')}
           isBusy={formState.isSubmitting}
-          onPress={handleSubmit(submitDraft)}
+          onPress={submitForm}
         />
       </ButtonRow>
     </>

@@ -38,12 +38,18 @@ export function Button({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { fill, border, content } = VARIANTS[variant];
+  function handlePress(): void {
+    if (!isBusy) {
+      onPress();
+    }
+  }
+
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={isBusy ? undefined : () => onPress()}
+      onPress={handlePress}
       style={[
         styles.button,
         { backgroundColor: colors[fill], borderColor: colors[border] },

@@ -30,7 +30,10 @@ export function Dialog({ content, onClose }: Props): ReactElement {
     cancelLabel = t('common:exit.cancel'),
     isDestructive,
   } = content;
-  useOverlay(() => onClose(false));
+  useOverlay(async () => {
+    onClose(false);
+    return true;
+  });
 
   return (
     <Animated.View

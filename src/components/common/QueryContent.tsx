@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { toFailure, type ErrorCode } from '../../domain/errors';
+import { useQueryReloader } from '../../hooks/useQueryReloader';
 import { DeletedState } from './DeletedState';
 import { ErrorState } from './ErrorState';
 import { ScrollContent } from './ScrollContent';
@@ -8,22 +9,24 @@ import { Skeleton } from './Skeleton';
 const NOT_FOUND_CODES: ErrorCode[] = ['itemNotFound', 'personNotFound'];
 
 interface Props<Data> {
-  query: { data?: Data; error?: unknown; refetch: () => unknown };
+  query: { data?: Data; error?: unknown };
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the error or loading state of `query`, or else `children` with its data. */
 export function QueryContent<Data>({
-  query: { data, error, refetch },
+  query: { data, error },
   children,
 }: Props<Data>): ReactNode {
+  const reloadQueries = useQueryReloader();
+
   if (error !== undefined) {
     return (
       <ScrollContent hasTabBar>
         {NOT_FOUND_CODES.includes(toFailure(error).code) ? (
           <DeletedState error={error} />
         ) : (
-          <ErrorState error={error} onRetry={refetch} />
+          <ErrorState error={error} onRetry={reloadQueries} />
         )}
       </ScrollContent>
     );

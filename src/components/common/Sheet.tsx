@@ -42,9 +42,11 @@ export function Sheet({
   const [hasChanges, setHasChanges] = useState(false);
 
   const requestClose = useLatestCallback(async () => {
-    if (!hasChanges || (await confirmDiscard())) {
+    const shouldClose = !hasChanges || (await confirmDiscard());
+    if (shouldClose) {
       onClose();
     }
+    return shouldClose;
   });
   const overlayId = useOverlay(requestClose);
   const renderBackdrop = useCallback(

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { isItemActive, type LabeledItem } from '../../domain/item';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useItemEditorLauncher } from '../../hooks/useItemEditorLauncher';
 import { useReturnActions } from '../../hooks/useReturnActions';
+import { useScreenCloser } from '../../hooks/useScreenCloser';
 import { ActionBar } from '../common/ActionBar';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -15,7 +15,7 @@ interface Props {
 
 export function ItemActionBar({ item }: Props): ReactElement {
   const { t } = useFormatter();
-  const navigation = useNavigation();
+  const closeScreen = useScreenCloser();
   const { repeatItem } = useItemEditorLauncher();
   const { returnItems, reopenItem } = useReturnActions();
   const [requestedItems, setRequestedItems] = useState<LabeledItem[]>([]);
@@ -35,7 +35,7 @@ export function ItemActionBar({ item }: Props): ReactElement {
           <Button
             icon="check"
             label={t('items:actions.returned')}
-            onPress={() => returnItems([item.id], navigation.goBack)}
+            onPress={() => returnItems([item.id], closeScreen)}
           />
         </ButtonRow>
       ) : (

@@ -13,6 +13,7 @@ export function AmountField(): ReactElement {
   const { value: currency, onChange } = useController({
     control,
     name: 'currency',
+    rules: { deps: 'amountText' },
   }).field;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

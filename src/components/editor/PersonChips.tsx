@@ -26,7 +26,7 @@ function getChipLabel(person: Person, people: Person[]): string {
     return person.name;
   }
   const ordinal = namesakes.filter(
-    ({ createdAt }) => createdAt <= person.createdAt,
+    ({ createdAt, id }) => createdAt + id <= person.createdAt + person.id,
   ).length;
   return `${person.name} · ${person.phone?.slice(-PHONE_SUFFIX_LENGTH) ?? ordinal}`;
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { Direction } from '../../domain/item';
 import { ITEM_SORTS } from '../../domain/itemList';
-import type { Person } from '../../domain/person';
 import { useCategories } from '../../hooks/useCategories';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ListFilters } from '../../hooks/useListFilters';
@@ -21,20 +20,21 @@ interface Props {
 }
 
 export function FilterBar({ direction, filters }: Props): ReactElement {
+  const { filter, changeFilter } = filters;
   const { t } = useFormatter();
   const categories = useCategories();
   const [openSheet, setOpenSheet] = useState<
     'person' | 'category' | 'sort' | null
   >(null);
   const sortLabel = t(`items:sort.${filters.sort}`);
-  const hasChipFilter = filters.person !== null || filters.categoryId !== null;
+  const hasChipFilter = filter.personId !== null || filter.categoryId !== null;
 
   function closeSheet(): void {
     setOpenSheet(null);
   }
 
-  function selectPerson(person: Person | null): void {
-    filters.setPerson(person);
+  function selectPerson(personId: string | null): void {
+    changeFilter({ personId });
     closeSheet();
   }
 
@@ -42,8 +42,8 @@ export function FilterBar({ direction, filters }: Props): ReactElement {
     <View style={styles.bar}>
       <SearchField
         label={t('items:search')}
-        value={filters.searchText}
-        onChange={filters.setSearchText}
+        value={filter.searchText}
+        onChange={searchText => changeFilter({ searchText })}
       />
       <ChipRow>
         {hasChipFilter && (
@@ -55,12 +55,12 @@ export function FilterBar({ direction, filters }: Props): ReactElement {
         )}
         <FilterChip
           filterName={t('items:filter.person')}
-          value={filters.person?.name}
+          value={filters.personName}
           onPress={() => setOpenSheet('person')}
         />
         <FilterChip
           filterName={t('items:filter.category')}
-          value={categories.find(({ id }) => id === filters.categoryId)?.name}
+          value={filters.categoryName}
           onPress={() => setOpenSheet('category')}
         />
         <Chip
@@ -77,7 +77,7 @@ export function FilterBar({ direction, filters }: Props): ReactElement {
         <Sheet title={t('items:filter.person')} onClose={closeSheet}>
           <PersonFilterOptions
             direction={direction}
-            selectedPerson={filters.person}
+            selectedPersonId={filter.personId}
             onSelect={selectPerson}
           />
         </Sheet>
@@ -97,8 +97,8 @@ export function FilterBar({ direction, filters }: Props): ReactElement {
               icon,
             })),
           ]}
-          selectedValue={filters.categoryId}
-          onSelect={filters.setCategoryId}
+          selectedValue={filter.categoryId}
+          onSelect={categoryId => changeFilter({ categoryId })}
           onClose={closeSheet}
         />
       )}

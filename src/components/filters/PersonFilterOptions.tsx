@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import type { Direction } from '../../domain/item';
-import type { Person } from '../../domain/person';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePeopleWithItems } from '../../hooks/usePeopleWithItems';
 import { AppText } from '../common/AppText';
@@ -14,13 +13,13 @@ const MAX_LISTED_COUNT = 30;
 
 interface Props {
   direction: Direction;
-  selectedPerson: Person | null;
-  onSelect: (person: Person | null) => void;
+  selectedPersonId: string | null;
+  onSelect: (personId: string | null) => void;
 }
 
 export function PersonFilterOptions({
   direction,
-  selectedPerson,
+  selectedPersonId,
   onSelect,
 }: Props): ReactElement {
   const { t } = useFormatter();
@@ -42,7 +41,7 @@ export function PersonFilterOptions({
         <OptionRow
           icon="users"
           label={t('items:filter.allPeople')}
-          isSelected={selectedPerson === null}
+          isSelected={selectedPersonId === null}
           onPress={() => onSelect(null)}
         />
         {people.slice(0, MAX_LISTED_COUNT).map(person => (
@@ -50,8 +49,8 @@ export function PersonFilterOptions({
             key={person.id}
             leading={<Avatar name={person.name} />}
             label={person.name}
-            isSelected={person.id === selectedPerson?.id}
-            onPress={() => onSelect(person)}
+            isSelected={person.id === selectedPersonId}
+            onPress={() => onSelect(person.id)}
           />
         ))}
       </ListGroup>

@@ -8,6 +8,8 @@ import { QueryContent } from '../common/QueryContent';
 interface Props {
   list: ItemListResult;
   renderRow: (item: LabeledItem) => ReactElement;
+  /** An unfiltered list is empty only until its query catches up with a write. */
+  isFiltered: boolean;
   onClearFilters: () => void;
   /** The header, which scrolls with the rows. */
   children: ReactNode;
@@ -17,6 +19,7 @@ interface Props {
 export function ItemList({
   list,
   renderRow,
+  isFiltered,
   onClearFilters,
   children,
 }: Props): ReactElement {
@@ -28,7 +31,9 @@ export function ItemList({
           renderItem={({ item }) => renderRow(item)}
           onEndReached={list.loadNextPage}
           ListHeaderComponent={<>{children}</>}
-          ListEmptyComponent={<NoResults onClear={onClearFilters} />}
+          ListEmptyComponent={
+            isFiltered ? <NoResults onClear={onClearFilters} /> : null
+          }
         />
       )}
     </QueryContent>

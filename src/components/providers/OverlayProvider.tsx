@@ -4,8 +4,13 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { DialogContext, type DialogContent } from '../../hooks/useDialog';
-import { OverlayStackContext } from '../../hooks/useOverlay';
+import {
+  OverlayCloserContext,
+  OverlayStackContext,
+  type Overlay,
+} from '../../hooks/useOverlay';
 import { ToastContext, type ToastMessage } from '../../hooks/useToast';
 import { Dialog } from '../common/Dialog';
 import { Toast } from '../common/Toast';
@@ -17,7 +22,8 @@ interface OpenDialog {
 
 /** Renders the one dialog and the one toast above `children`. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
-  const overlayStackState = useState<string[]>([]);
+  const overlayStackState = useState<Overlay[]>([]);
+  const [overlays] = overlayStackState;
   const [toast, setToast] = useState<ToastMessage | null>(null);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
 
@@ -27,6 +33,14 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
     [],
   );
   const closeToast = useCallback(() => setToast(null), []);
+  const closeOverlays = useLatestCallback(async () => {
+    for (const { requestClose } of [...overlays].reverse()) {
+      if (!(await requestClose())) {
+        return false;
+      }
+    }
+    return true;
+  });
 
   function closeDialog(isConfirmed: boolean): void {
     dialog?.resolve(isConfirmed);
@@ -35,9 +49,11 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <OverlayStackContext value={overlayStackState}>
-      <ToastContext value={setToast}>
-        <DialogContext value={showDialog}>{children}</DialogContext>
-      </ToastContext>
+      <OverlayCloserContext value={closeOverlays}>
+        <ToastContext value={setToast}>
+          <DialogContext value={showDialog}>{children}</DialogContext>
+        </ToastContext>
+      </OverlayCloserContext>
       {toast && <Toast message={toast} onClose={closeToast} />}
       {dialog && <Dialog content={dialog.content} onClose={closeDialog} />}
     </OverlayStackContext>

@@ -36,6 +36,7 @@ export function HistoryScreen({
               renderRow={item => (
                 <HistoryRow item={item} onReopen={reopenItem} />
               )}
+              isFiltered={searchText !== ''}
               onClearFilters={() => setSearchText('')}
             >
               <SearchField

@@ -9,6 +9,7 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useDialog } from '../../hooks/useDialog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useItemEditorLauncher } from '../../hooks/useItemEditorLauncher';
+import { useScreenCloser } from '../../hooks/useScreenCloser';
 import { useToast } from '../../hooks/useToast';
 import {
   useDeleteItemMutation,
@@ -17,10 +18,10 @@ import {
 import type { RouteProps } from '../../types/navigation';
 
 export function ItemDetailScreen({
-  navigation,
   route,
 }: RouteProps<'ItemDetail'>): ReactElement {
   const { t } = useFormatter();
+  const closeScreen = useScreenCloser();
   const showDialog = useDialog();
   const showToast = useToast();
   const runAction = useActionRunner();
@@ -38,7 +39,7 @@ export function ItemDetailScreen({
     if (isConfirmed) {
       await deleteItem(id).unwrap();
       showToast({ text: t('common:deleted', { name: title }) });
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -1,7 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useDispatch } from 'react-redux';
 import { ActionBar } from '../../components/common/ActionBar';
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
@@ -17,12 +20,13 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraftDefaults } from '../../hooks/useDraftDefaults';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useScreenCloser } from '../../hooks/useScreenCloser';
 import { useToast } from '../../hooks/useToast';
 import { useSaveItemMutation } from '../../store/api/itemsApi';
+import { clearListFilter } from '../../store/listFiltersSlice';
 import type { RouteProps } from '../../types/navigation';
 
 export function ItemEditorScreen({
-  navigation,
   route,
 }: RouteProps<'ItemEditor'>): ReactElement {
   const { draft: initialDraft, purpose } = route.params;
@@ -30,6 +34,8 @@ export function ItemEditorScreen({
   const { t } = useFormatter();
   const { systemUi } = useDependencies();
   const { edgeOffset } = useBottomSpacing();
+  const dispatch = useDispatch();
+  const closeScreen = useScreenCloser();
   const showToast = useToast();
   const runAction = useActionRunner();
   const createDefaults = useDraftDefaults();
@@ -43,23 +49,33 @@ export function ItemEditorScreen({
   const draftId = useWatch({ control: form.control, name: 'id' });
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
+  async function saveDraft(draft: ItemDraft): Promise<void> {
+    await saveItem(draft).unwrap();
+    systemUi.playSuccessHaptic();
+    showToast({ text: t('common:saved', { name: draft.title }) });
+    if (isNewItem) {
+      dispatch(clearListFilter(draft.direction));
+    }
+  }
+
   function submitForm(onSaved: (draft: ItemDraft) => void): void {
-    form.handleSubmit(draft =>
-      runAction(async () => {
-        await saveItem(draft).unwrap();
-        systemUi.playSuccessHaptic();
-        showToast({ text: t('common:saved', { name: draft.title }) });
-        onSaved(draft);
-      }),
+    form.handleSubmit(
+      draft =>
+        runAction(async () => {
+          await saveDraft(draft);
+          onSaved(draft);
+        }),
+      // The first invalid input is focused next, and scrolls into view only if it was blurred.
+      () => Keyboard.dismiss(),
     )();
   }
 
   function closeEditor({ direction }: ItemDraft): void {
     disableDiscardGuard();
     if (purpose === 'add') {
-      navigation.popTo('Tabs', { screen: direction });
+      closeScreen(StackActions.popTo('Tabs', { screen: direction }));
     } else {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -29,15 +29,13 @@ export function ItemListScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
   const { returnItems } = useReturnActions();
   const [requestedItems, setRequestedItems] = useState<LabeledItem[]>([]);
-  const filters = useListFilters();
+  const filters = useListFilters(direction);
   const summaryQuery = useGetDirectionSummaryQuery({ direction, today });
   const list = useItemList({
     list: 'active',
     direction,
     sort: filters.sort,
-    searchText: filters.searchText,
-    personId: filters.person?.id ?? null,
-    categoryId: filters.categoryId,
+    ...filters.filter,
   });
 
   function renderRow(item: LabeledItem): ReactElement {
@@ -72,6 +70,7 @@ export function ItemListScreen({ route }: Props): ReactElement {
             <ItemList
               list={list}
               renderRow={renderRow}
+              isFiltered={Object.values(filters.filter).some(Boolean)}
               onClearFilters={filters.clearFilters}
             >
               <RemindersOffBanner />

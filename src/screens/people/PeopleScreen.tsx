@@ -23,6 +23,11 @@ export function PeopleScreen(): ReactElement {
   const hasNoPeople =
     useListPeopleQuery({ searchText: '', today }).data?.length === 0;
 
+  function showSavedPerson(): void {
+    setIsAdding(false);
+    setSearchText('');
+  }
+
   return (
     <Screen>
       <TabHeader title={t('common:tabs.people')}>
@@ -72,7 +77,7 @@ export function PeopleScreen(): ReactElement {
       )}
       {isAdding && (
         <Sheet title={t('people:add')} onClose={() => setIsAdding(false)}>
-          <PersonForm person={null} onSaved={() => setIsAdding(false)} />
+          <PersonForm person={null} onSaved={showSavedPerson} />
         </Sheet>
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryContent } from '../../components/common/QueryContent';
@@ -11,6 +12,7 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useDialog } from '../../hooks/useDialog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProGate } from '../../hooks/useProGate';
+import { useScreenCloser } from '../../hooks/useScreenCloser';
 import { useToast } from '../../hooks/useToast';
 import {
   useDeletePersonMutation,
@@ -24,6 +26,7 @@ export function PersonDetailScreen({
 }: RouteProps<'PersonDetail'>): ReactElement {
   const { personId } = route.params;
   const { t } = useFormatter();
+  const closeScreen = useScreenCloser();
   const showDialog = useDialog();
   const showToast = useToast();
   const runAction = useActionRunner();
@@ -64,7 +67,7 @@ export function PersonDetailScreen({
     if (isConfirmed) {
       await deletePerson(personId).unwrap();
       showToast({ text: t('common:deleted', { name }) });
-      navigation.popToTop();
+      closeScreen(StackActions.popToTop());
     }
   }
 

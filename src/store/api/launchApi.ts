@@ -11,7 +11,10 @@ export const {
   useRunLaunchMaintenanceMutation,
 } = serviceApi.injectEndpoints({
   endpoints: build => ({
-    isFirstRun: build.query({ queryFn: callService(isFirstRun) }),
+    isFirstRun: build.query({
+      queryFn: callService(isFirstRun),
+      providesTags: ['FirstRun'],
+    }),
     completeWelcome: build.mutation({ queryFn: callService(completeWelcome) }),
     runLaunchMaintenance: build.mutation({
       queryFn: callService(runLaunchMaintenance),

@@ -13,7 +13,7 @@ export const {
   useListPersonSuggestionsQuery,
   useGetPersonOverviewQuery,
   useListActiveItemsOfPersonQuery,
-  useLazyListActiveItemsOfPersonQuery,
+  useLoadActiveItemsOfPersonMutation,
   useSavePersonMutation,
   useAddContactMutation,
   useDeletePersonMutation,
@@ -34,6 +34,10 @@ export const {
     listActiveItemsOfPerson: build.query({
       queryFn: callService(readActiveItemsOfPerson),
       providesTags: ['Records'],
+    }),
+    // A one-off read is a mutation, because a lazy query stays subscribed.
+    loadActiveItemsOfPerson: build.mutation({
+      queryFn: callService(readActiveItemsOfPerson),
     }),
     savePerson: build.mutation({
       queryFn: callService(savePerson),

@@ -5,9 +5,16 @@ import type { Dependencies, Service } from '../../types/dependencies';
 type EndpointResult<Result> = { data: Result } | { error: Failure };
 
 /** 'Records' covers items, people, categories and all that is derived from them. */
+export const TAG_TYPES = [
+  'Records',
+  'Settings',
+  'Reminders',
+  'FirstRun',
+] as const;
+
 export const serviceApi = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
-  tagTypes: ['Records', 'Settings', 'Reminders'],
+  tagTypes: TAG_TYPES,
   // The default waits for every pending request, and a store request can take minutes.
   invalidationBehavior: 'immediately',
   // A local query is cheap, and a cache entry for each typed search is not.

@@ -4,7 +4,7 @@ import { callService, serviceApi } from './serviceApi';
 
 export const {
   useGetSettingsQuery,
-  useLazyGetSettingsQuery,
+  useLoadSettingsMutation,
   useUpdatePreferencesMutation,
 } = serviceApi.injectEndpoints({
   endpoints: build => ({
@@ -12,6 +12,8 @@ export const {
       queryFn: callService(readSettings),
       providesTags: ['Settings'],
     }),
+    // A one-off read is a mutation, because a lazy query stays subscribed.
+    loadSettings: build.mutation({ queryFn: callService(readSettings) }),
     updatePreferences: build.mutation({
       queryFn: callService(updatePreferences),
       invalidatesTags: ['Settings', 'Reminders'],

@@ -31,12 +31,12 @@ type ImportStep =
     }
   | { name: 'summary'; summary: ImportSummary };
 
-type Operation = 'reading' | 'checking' | 'importing';
+export type ImportOperation = 'reading' | 'checking' | 'importing';
 
 interface CsvImport {
   step: ImportStep;
   /** The running operation. Cancelling it returns to `step`. */
-  operation: Operation | null;
+  operation: ImportOperation | null;
   progress: number;
   cancelOperation(): void;
   chooseFile(): Promise<void>;
@@ -49,7 +49,7 @@ interface CsvImport {
 
 export function useCsvImport(): CsvImport {
   const [step, setStep] = useState<ImportStep>({ name: 'intro' });
-  const [operation, setOperation] = useState<Operation | null>(null);
+  const [operation, setOperation] = useState<ImportOperation | null>(null);
   const { progress, startTask, cancelTask } = useTask();
   const runAction = useActionRunner();
   const [pickCsv, { isLoading: isPicking }] = usePickCsvMutation();

@@ -15,7 +15,7 @@ const SEPARATORS = /[ ,./-]+/;
 /** Such a date can also start with its year. */
 const SHORT_DASHED_DATE = /^\d\d-\d\d-\d\d$/;
 const DAY_OR_MONTH = /^\d{1,2}$/;
-const FULL_YEAR = /^\d{4}$/;
+const FULL_YEAR = /^(?:19|2\d)\d\d$/;
 const SHORT_YEAR = /^\d\d$/;
 const CENTURY = '20';
 
@@ -25,6 +25,9 @@ function buildDate(
   day: string,
 ): CalendarDate | null {
   const fullYear = SHORT_YEAR.test(year) ? CENTURY + year : year;
+  if (!FULL_YEAR.test(fullYear)) {
+    return null;
+  }
   const date = `${fullYear}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
   return calendarDateSchema.safeParse(date).data ?? null;
 }

@@ -1,6 +1,7 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import {
   addCalendarDays,
-  instantSchema,
   toCalendarDate,
   type CalendarDate,
   type Instant,
@@ -8,7 +9,7 @@ import {
 import { readValue, RowError, type RowReader } from './rowReader';
 import { toKeyword } from './vocabulary';
 
-const TIME_WITH_OFFSET = /^[\d-]+T[\d:.]+[Z+-]/;
+const ISO_INSTANT = /^\d{4}-\d\d-\d\d[T ][\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
 /** Time zones are up to 26 hours apart. */
 const MAX_TIME_ZONE_DAY_SHIFT = 2;
 
@@ -36,11 +37,13 @@ export function readDate(
 
 function parseReturn(reader: RowReader, text: string): RowReturn | null {
   const { parseDate, today, toReturnInstant, vocabulary } = reader.context;
-  const instant = TIME_WITH_OFFSET.test(text)
-    ? instantSchema.safeParse(text).data
-    : undefined;
-  if (instant !== undefined) {
-    return { instant, date: toCalendarDate(instant), isExact: true };
+  const moment = ISO_INSTANT.test(text) ? parseISO(text) : null;
+  if (moment !== null && isValid(moment)) {
+    return {
+      instant: moment.toISOString(),
+      date: toCalendarDate(moment),
+      isExact: true,
+    };
   }
   const date = parseDate(text);
   if (date !== null) {

@@ -5,6 +5,9 @@ import { ENTRY_SEPARATOR, ENTRY_VALUE_SEPARATOR } from './csvFormat';
 import type { ParsedRow } from './importModel';
 import { readValue, RowError, type RowReader } from './rowReader';
 
+/** A spreadsheet can format 6 as "6.00". Three zeros can be a digit group. */
+const ZERO_FRACTION = /[.,]00?$/;
+
 type RowAmount = Pick<ParsedRow, 'amountMinor' | 'currency'>;
 type RowFigures = RowAmount & Pick<ParsedRow, 'quantity' | 'partialReturns'>;
 
@@ -39,7 +42,7 @@ function readQuantity(reader: RowReader): number | null {
   if (text === '') {
     return null;
   }
-  const quantity = parseQuantity(text);
+  const quantity = parseQuantity(text.replace(ZERO_FRACTION, ''));
   if (quantity === null) {
     throw new RowError('invalidQuantity', 'quantity');
   }

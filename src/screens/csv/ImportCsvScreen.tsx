@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/common/IconButton';
-import { ProgressState } from '../../components/common/ProgressState';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { ScrollContent } from '../../components/common/ScrollContent';
 import { ColumnEditor } from '../../components/csv/ColumnEditor';
 import { DateOrderQuestion } from '../../components/csv/DateOrderQuestion';
 import { ImportFailure } from '../../components/csv/ImportFailure';
 import { ImportIntro } from '../../components/csv/ImportIntro';
+import { ImportProgress } from '../../components/csv/ImportProgress';
 import { ImportResult } from '../../components/csv/ImportResult';
 import { PreviewStep } from '../../components/csv/PreviewStep';
 import { useCsvImport } from '../../hooks/useCsvImport';
@@ -75,15 +74,11 @@ export function ImportCsvScreen(): ReactElement {
       {operation === null ? (
         renderStep()
       ) : (
-        <ScrollContent>
-          <ProgressState
-            icon="file-input"
-            title={t(`csv:progress.${operation}`)}
-            message={t('csv:progress.message')}
-            fraction={progress}
-            onCancel={cancelOperation}
-          />
-        </ScrollContent>
+        <ImportProgress
+          operation={operation}
+          fraction={progress}
+          onCancel={cancelOperation}
+        />
       )}
     </Screen>
   );

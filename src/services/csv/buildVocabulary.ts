@@ -47,12 +47,11 @@ export function buildVocabulary(): Vocabulary {
   const headersByField = new Map(
     CSV_FIELDS.map(field => [field, listHeaders(field)]),
   );
-  headersByField.get('person')?.push(...lenderHeaders);
-  for (const field of ['person', 'title'] as const) {
-    headersByField
-      .get(field)
-      ?.push(...listKeywords('csv:keywords.nameHeaders'));
-  }
+  // These vague headers go last, so that they apply only when no other one matches.
+  const nameHeaders = listKeywords('csv:keywords.nameHeaders');
+  const descriptionHeaders = listKeywords('csv:keywords.descriptionHeaders');
+  headersByField.get('person')?.push(...lenderHeaders, ...nameHeaders);
+  headersByField.get('title')?.push(...nameHeaders, ...descriptionHeaders);
   return {
     headersByField,
     lenderHeaders,

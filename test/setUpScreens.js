@@ -14,6 +14,9 @@ jest.mock(
 
 require('react-native-reanimated').setUpTests();
 
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // The test renderer has no native views, which the bottom sheet reports.
 const EXPECTED_WARNING = "Couldn't find the scrollable node handle id!";
 

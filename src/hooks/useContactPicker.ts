@@ -1,7 +1,7 @@
 import { MAX_PERSON_NAME_LENGTH, type PersonReference } from '../domain/person';
-import { useExclusiveActionRunner } from './useExclusiveActionRunner';
 import { useDependencies } from './useDependencies';
 import { useDialog } from './useDialog';
+import { useExclusiveActionRunner } from './useExclusiveActionRunner';
 import { useFormatter } from './useFormatter';
 
 interface Handlers {

@@ -1,7 +1,7 @@
 import type { ReturnRequest } from '../domain/request';
 import { useOpenRequestMutation } from '../store/api/sharingApi';
-import { useExclusiveActionRunner } from './useExclusiveActionRunner';
 import { useDependencies } from './useDependencies';
+import { useExclusiveActionRunner } from './useExclusiveActionRunner';
 import { useFormatter } from './useFormatter';
 import { useToast } from './useToast';
 

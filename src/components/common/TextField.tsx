@@ -30,6 +30,7 @@ export function TextField<Values extends FieldValues>({
 }: Props<Values>): ReactElement {
   const { t } = useFormatter();
   const { field, fieldState } = useController({ control, name });
+  const error = translateFieldError(t, fieldState.error);
 
   function handleChangeText(text: string): void {
     field.onChange(text);
@@ -37,14 +38,12 @@ export function TextField<Values extends FieldValues>({
   }
 
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={translateFieldError(t, fieldState.error)}
-    >
+    <Field label={label} hint={hint} error={error}>
       <InputBox
         ref={field.ref}
         aria-label={label}
+        // iOS has no live regions, so VoiceOver reads the error with the input.
+        accessibilityHint={error ?? hint}
         value={field.value}
         onChangeText={handleChangeText}
         borderColor={fieldState.invalid ? 'error' : 'inputBorder'}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
@@ -26,7 +26,7 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ name, color = 'text', size = 22 }: Props): ReactElement {
+function ThemedIcon({ name, color = 'text', size = 22 }: Props): ReactElement {
   const { colors, direction } = useTheme();
   const Glyph = ICONS[name];
   const isMirrored = direction === 'rtl' && DIRECTIONAL_ICONS.includes(name);
@@ -36,6 +36,9 @@ export function Icon({ name, color = 'text', size = 22 }: Props): ReactElement {
     </View>
   );
 }
+
+/** An icon is several SVG nodes, and most renders of its parent leave it unchanged. */
+export const Icon = memo(ThemedIcon);
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },

@@ -1,10 +1,11 @@
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { AppState, BackHandler, Platform } from 'react-native';
 import { version } from '../../package.json';
+import type { Weekday as WeekdayIndex } from '../domain/monthGrid';
 import type { Device, DeviceLocale, Unsubscribe } from '../types/device';
 
-function toWeekdayIndex(weekday: Weekday): DeviceLocale['firstWeekday'] {
-  return (weekday - Weekday.SUNDAY) as DeviceLocale['firstWeekday'];
+function toWeekdayIndex(weekday: Weekday): WeekdayIndex {
+  return (weekday - Weekday.SUNDAY) as WeekdayIndex;
 }
 
 export const device: Device = {

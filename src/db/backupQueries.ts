@@ -1,8 +1,6 @@
 import type { RecordCounts } from '../domain/backup/backup';
 import type { LocalItem } from '../domain/backup/mergeRules';
-import type { Item } from '../domain/item';
 import type { SqlExecutor } from '../types/database';
-import { decodeItemRow, SELECT_ITEMS, type ItemRow } from './itemRow';
 import { querySingleRow } from './statements';
 
 export function countRecords(executor: SqlExecutor): Promise<RecordCounts> {
@@ -14,23 +12,6 @@ export function countRecords(executor: SqlExecutor): Promise<RecordCounts> {
        (SELECT count(*) FROM items WHERE photoPath IS NOT NULL) AS photoCount,
        (SELECT count(*) FROM categories WHERE NOT builtIn) AS customCategoryCount`,
   );
-}
-
-/**
- * Lists up to `limit` items in insertion order, from the start when `previousItemId`
- * is null. Unlike OFFSET, this does not step over the earlier rows.
- */
-export async function listItemsAfter(
-  executor: SqlExecutor,
-  previousItemId: string | null,
-  limit: number,
-): Promise<Item[]> {
-  const rows = await executor.queryRows<ItemRow>(
-    `${SELECT_ITEMS} WHERE rowid > coalesce((SELECT rowid FROM items WHERE id = ?), 0)
-     ORDER BY rowid LIMIT ?`,
-    [previousItemId, limit],
-  );
-  return rows.map(decodeItemRow);
 }
 
 export async function getLocalItemsById(

@@ -7,7 +7,6 @@ import {
   useStageBackupMutation,
 } from '../store/api/backupApi';
 import type { PickedDocument } from '../types/files';
-import type { Task } from '../types/task';
 import { useActionRunner } from './useActionRunner';
 import { useTask } from './useTask';
 
@@ -37,15 +36,14 @@ export function useRestoreFlow(): RestoreFlow {
   const [mergeBackup] = useMergeBackupMutation();
   const [replaceWithBackup] = useReplaceWithBackupMutation();
 
-  async function runStep(
-    step: 'validating' | 'restoring',
-    getNextState: (task: Task) => Promise<RestoreState>,
-  ): Promise<void> {
+  async function startValidation(document: PickedDocument): Promise<void> {
+    // Discards the backup of the current preview, if any.
+    cancelTask();
     const task = startTask();
-    setState({ step });
+    setState({ step: 'validating' });
     try {
-      // A restore that commits despite a late Cancel still shows its summary.
-      setState(await getNextState(task));
+      const backup = await stageBackup({ document, task }).unwrap();
+      setState({ step: 'preview', backup, fileName: document.name });
     } catch (error) {
       if (!task.signal.aborted) {
         setState({ step: 'failure', error });
@@ -53,24 +51,29 @@ export function useRestoreFlow(): RestoreFlow {
     }
   }
 
-  function startValidation(document: PickedDocument): void {
-    // Discards the backup of the current preview, if any.
-    cancelTask();
-    runStep('validating', async task => ({
-      step: 'preview',
-      backup: await stageBackup({ document, task }).unwrap(),
-      fileName: document.name,
-    }));
-  }
-
-  function startRestore(
+  async function startRestore(
     restoreBackup: typeof mergeBackup,
     backup: StagedBackup,
-  ): void {
-    runStep('restoring', async task => ({
-      step: 'summary',
-      summary: await restoreBackup({ backup, task }).unwrap(),
-    }));
+  ): Promise<void> {
+    const task = startTask();
+    setState({ step: 'restoring' });
+    try {
+      const summary = await restoreBackup({ backup, task }).unwrap();
+      setState({ step: 'summary', summary });
+    } catch (error) {
+      setState(
+        task.signal.aborted ? { step: 'intro' } : { step: 'failure', error },
+      );
+    }
+  }
+
+  function cancelStep(): void {
+    cancelTask();
+    // Validation can be inside a slow copy. A restore awaits its result, because
+    // its transaction may already have committed.
+    if (state.step === 'validating') {
+      setState({ step: 'intro' });
+    }
   }
 
   return {
@@ -86,9 +89,6 @@ export function useRestoreFlow(): RestoreFlow {
       }),
     startMerge: backup => startRestore(mergeBackup, backup),
     startReplace: backup => startRestore(replaceWithBackup, backup),
-    cancelStep: () => {
-      cancelTask();
-      setState({ step: 'intro' });
-    },
+    cancelStep,
   };
 }

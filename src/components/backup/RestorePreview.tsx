@@ -59,7 +59,8 @@ export function RestorePreview({
       .map(name =>
         t(`backup:restore.confirm.${name}`, { count: localCounts[name] }),
       )
-      .join(t('common:listSeparator'));
+      .map(line => `• ${line}`)
+      .join('\n');
     const isConfirmed = await showDialog({
       title: t('backup:restore.confirm.title'),
       message: t('backup:restore.confirm.message', { records }),

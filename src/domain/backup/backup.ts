@@ -62,3 +62,28 @@ export interface BackupFile {
 export function hasAnyRecord(counts: RecordCounts): boolean {
   return Object.values(counts).some(count => count > 0);
 }
+
+/** Lists the fields, so that the labels of a `LabeledItem` stay out of the file. */
+export function toBackupItem(item: Item): BackupItem {
+  return {
+    id: item.id,
+    direction: item.direction,
+    title: item.title,
+    personId: item.personId,
+    categoryId: item.categoryId,
+    note: item.note,
+    hasPhoto: item.photoPath !== null,
+    loanDate: item.loanDate,
+    dueDate: item.dueDate,
+    remind3: item.remind3,
+    remind7: item.remind7,
+    returnedAt: item.returnedAt,
+    amountMinor: item.amountMinor,
+    currency: item.currency,
+    quantity: item.quantity,
+    partialReturns: item.partialReturns,
+    lastAskedAt: item.lastAskedAt,
+    createdAt: item.createdAt,
+    updatedAt: item.updatedAt,
+  };
+}

@@ -7,7 +7,7 @@ export type BackupErrorCode =
   | 'backupInvalidPerson'
   | 'backupInvalidCategory'
   | 'backupInvalidItem'
-  | 'backupInvalidPreferences'
+  | 'backupInvalidField'
   | 'backupDuplicateId'
   | 'backupBrokenReference'
   | 'backupOrphanPhoto'

@@ -1,9 +1,7 @@
-import { z } from 'zod';
-import { instantSchema } from '../calendarDate';
 import { isBuiltInCategoryId } from '../category';
 import { AppError } from '../errors';
-import { preferencesSchema, type Preferences } from '../settings';
-import { BACKUP_VERSION, type BackupRecords } from './backup';
+import type { Preferences } from '../settings';
+import type { BackupRecords } from './backup';
 import {
   assertWithinLimit,
   PHOTO_SIZE_LIMIT,
@@ -17,6 +15,12 @@ import {
   itemRecordSchema,
   personRecordSchema,
 } from './recordSchemas';
+import {
+  assertVersionSupported,
+  parsePreference,
+  parseRootFields,
+  REQUIRED_FIELD_NAMES,
+} from './rootFields';
 
 interface Photo {
   itemId: string;
@@ -28,47 +32,6 @@ export interface BackupValidator {
   addEntry(entry: JsonEntry): Photo | null;
   /** Runs the checks that need the whole file. */
   getRecords(): BackupRecords;
-}
-
-/** Checks the field entries, whose arrays and objects are empty. */
-const rootSchema = z.object({
-  version: z.literal(BACKUP_VERSION),
-  exportedAt: instantSchema,
-  people: z.tuple([]),
-  categories: z.tuple([]),
-  items: z.tuple([]),
-  photos: z.object({}),
-});
-const partialPreferencesSchema = preferencesSchema.partial();
-
-function assertVersionSupported({
-  version,
-  exportedAt,
-}: Record<string, unknown>): void {
-  // Other JSON files have a `version` too, but rarely an `exportedAt` with it.
-  if (
-    exportedAt !== undefined &&
-    typeof version === 'number' &&
-    version > BACKUP_VERSION
-  ) {
-    throw new AppError(
-      'backupTooNew',
-      `version is ${version}, expected <= ${BACKUP_VERSION}`,
-    );
-  }
-}
-
-function parsePreference(key: string, value: unknown): Partial<Preferences> {
-  const { data: preference } = partialPreferencesSchema.safeParse({
-    [key]: value,
-  });
-  if (preference === undefined) {
-    throw new AppError(
-      'backupInvalidPreferences',
-      `preferences.${key} is invalid`,
-    );
-  }
-  return preference;
 }
 
 /** Validates the entries of a backup file. Its fields can be in any order. */
@@ -97,7 +60,7 @@ export function createBackupValidator(): BackupValidator {
   let firstMemberError: unknown;
 
   function addField(fieldName: string, value: unknown): void {
-    if (Object.hasOwn(rootSchema.shape, fieldName)) {
+    if (REQUIRED_FIELD_NAMES.includes(fieldName)) {
       rootFields[fieldName] = value;
       assertVersionSupported(rootFields);
     }
@@ -192,20 +155,14 @@ export function createBackupValidator(): BackupValidator {
     },
 
     getRecords(): BackupRecords {
-      const { data: root, error } = rootSchema.safeParse(rootFields);
-      if (error !== undefined) {
-        throw new AppError(
-          'notABackup',
-          `root object is invalid: ${z.prettifyError(error)}`,
-        );
-      }
+      const { exportedAt } = parseRootFields(rootFields);
       if (firstMemberError !== undefined) {
         throw firstMemberError;
       }
       assertReferencesResolve();
       assertPhotosValid();
       return {
-        exportedAt: root.exportedAt,
+        exportedAt,
         preferences,
         people: [...people.recordsById.values()],
         customCategories: [...categories.recordsById.values()].filter(

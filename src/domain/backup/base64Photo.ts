@@ -1,11 +1,20 @@
 const BYTES_PER_GROUP = 3;
 const CHARACTERS_PER_GROUP = 4;
 
-/** "/9j/" encodes FF D8 FF, the signature of a JPEG file. */
-const JPEG_BASE64 = /^\/9j\/[A-Za-z0-9+/]+={0,2}$/;
+/** Encodes the bytes FF D8 FF. */
+const JPEG_SIGNATURE = '/9j/';
+const BASE64_PATTERN = /^[A-Za-z0-9+/]*={0,2}$/;
+
+export function hasJpegSignature(base64: string): boolean {
+  return base64.startsWith(JPEG_SIGNATURE);
+}
 
 export function isJpegBase64(text: string): boolean {
-  return text.length % CHARACTERS_PER_GROUP === 0 && JPEG_BASE64.test(text);
+  return (
+    hasJpegSignature(text) &&
+    text.length % CHARACTERS_PER_GROUP === 0 &&
+    BASE64_PATTERN.test(text)
+  );
 }
 
 export function getBase64Length(byteCount: number): number {

@@ -82,7 +82,8 @@ export function createJsonEntryReader(): JsonEntryReader {
     } else if (token.name === 'keyValue' && depth === FIELD_DEPTH) {
       fieldName = token.value;
     } else if (token.name === 'keyValue') {
-      memberKey = token.value;
+      // Callers retain photo keys, and a substring can keep its whole chunk in memory.
+      memberKey = structuredClone(token.value);
     } else {
       return depth === FIELD_DEPTH ? readField(token) : readMember(token);
     }

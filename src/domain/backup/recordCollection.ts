@@ -42,7 +42,7 @@ export function createRecordCollection<Model extends { id: string }>(
       throw new AppError(
         invalidRecordCode,
         `record ${description} is invalid: ${z.prettifyError(error)}`,
-        { record: description },
+        { record: description, field: error.issues[0]?.path.join('.') || 'id' },
       );
     }
     if (recordsById.has(record.id)) {

@@ -58,17 +58,16 @@ export const categoryRecordSchema: z.ZodType<Category> = z
     builtIn: isBuiltInCategoryId(category.id),
   }));
 
-function isFigureValid({
-  categoryId,
-  amountMinor,
-  currency,
-  quantity,
-}: BackupItem): boolean {
-  const excludedFigure =
-    categoryId === MONEY_CATEGORY_ID ? quantity : amountMinor;
-  return (
-    excludedFigure === null && (amountMinor === null) === (currency === null)
-  );
+function isAmountValid({ amountMinor, categoryId }: BackupItem): boolean {
+  return amountMinor === null || categoryId === MONEY_CATEGORY_ID;
+}
+
+function isCurrencyValid({ amountMinor, currency }: BackupItem): boolean {
+  return (amountMinor === null) === (currency === null);
+}
+
+function isQuantityValid({ quantity, categoryId }: BackupItem): boolean {
+  return quantity === null || categoryId !== MONEY_CATEGORY_ID;
 }
 
 function arePartialReturnsValid(item: BackupItem): boolean {
@@ -120,5 +119,7 @@ export const itemRecordSchema: z.ZodType<BackupItem> = z
     hasPhoto: hasPhoto ?? Boolean(photoPath),
   }))
   .refine(isDueDateValid, { path: ['dueDate'] })
-  .refine(isFigureValid, { path: ['categoryId'] })
+  .refine(isAmountValid, { path: ['amountMinor'] })
+  .refine(isCurrencyValid, { path: ['currency'] })
+  .refine(isQuantityValid, { path: ['quantity'] })
   .refine(arePartialReturnsValid, { path: ['partialReturns'] });

@@ -114,7 +114,7 @@ test('says what Replace removes', async () => {
 
   expect(
     screen.getByText(
-      /^This removes what’s on this phone now: 1 item, 1 person\./,
+      /^This removes from your phone: • 1 item • 1 person You’ll/,
     ),
   ).toBeOnTheScreen();
 });

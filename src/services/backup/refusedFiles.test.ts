@@ -80,7 +80,7 @@ test.each([
         buildItemRecord({ id: 'item-2', title: 'Saw', loanDate: '2027-02-30' }),
       ],
     }),
-    'Item 2 (Saw) in this backup has a missing or impossible value.',
+    'Item 2 (Saw) in this backup has a missing or impossible value for “loanDate”.',
   ],
   [
     'an invalid person',
@@ -95,7 +95,12 @@ test.each([
   [
     'an invalid preference',
     buildBackupText({ preferences: { reminderHour: 24 } }),
-    'The settings in this backup',
+    'This backup has an impossible value for “reminderHour”.',
+  ],
+  [
+    'an invalid export time',
+    buildBackupText({ exportedAt: 'Friday' }),
+    'This backup has an impossible value for “exportedAt”.',
   ],
   [
     'a duplicate id',

@@ -52,7 +52,6 @@ async function writeRecords(
   await upsertCategories(executor, addedCategories);
 
   for (let offset = 0; offset < items.length; offset += ITEM_BATCH_SIZE) {
-    await reportProgress(task, offset / items.length);
     const batch = items.slice(offset, offset + ITEM_BATCH_SIZE).map(item => ({
       ...buildRestoredItem(
         item,
@@ -62,6 +61,7 @@ async function writeRecords(
       categoryId: replacementIds.get(item.categoryId) ?? item.categoryId,
     }));
     await upsertItems(executor, batch);
+    await reportProgress(task, (offset + batch.length) / items.length);
   }
 }
 

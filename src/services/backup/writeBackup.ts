@@ -1,11 +1,12 @@
-import { countRecords, listItemsAfter } from '../../db/backupQueries';
+import { countRecords } from '../../db/backupQueries';
 import { listCategories } from '../../db/categoryRepository';
+import { forEachItemBatch } from '../../db/csvQueries';
 import { listAllPeople } from '../../db/personRepository';
 import { getSettings } from '../../db/settingsRepository';
 import {
   BACKUP_VERSION,
+  toBackupItem,
   type BackupFile,
-  type BackupItem,
 } from '../../domain/backup/backup';
 import {
   assertWithinLimit,
@@ -13,10 +14,12 @@ import {
   PHOTO_SIZE_LIMIT,
   RECORD_COUNT_LIMIT,
 } from '../../domain/backup/backupLimits';
-import { getBase64Length, isJpegBase64 } from '../../domain/backup/base64Photo';
+import {
+  getBase64Length,
+  hasJpegSignature,
+} from '../../domain/backup/base64Photo';
 import type { Instant } from '../../domain/calendarDate';
 import { BUILT_IN_CATEGORY_IDS } from '../../domain/category';
-import type { Item } from '../../domain/item';
 import { preferencesSchema } from '../../domain/settings';
 import type { SqlExecutor } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';
@@ -24,7 +27,6 @@ import type { FileStore } from '../../types/files';
 import type { Task } from '../../types/task';
 import { reportProgress } from '../reportProgress';
 
-const ITEM_BATCH_SIZE = 1000;
 /** The progress of one photo, in items. */
 const PHOTO_PROGRESS_WEIGHT = 100;
 
@@ -41,10 +43,6 @@ interface PhotoFile {
   path: string;
   /** Null when the file is missing or exceeds `PHOTO_SIZE_LIMIT`. */
   byteCount: number | null;
-}
-
-function toBackupItem({ photoPath, ...item }: Item): BackupItem {
-  return { ...item, hasPhoto: photoPath !== null };
 }
 
 /** Returns the JSON of an array or object without its enclosing brackets. */
@@ -90,21 +88,18 @@ async function writeItems({
   advanceProgress,
 }: WriteContext): Promise<PhotoFile[]> {
   const photoFiles: PhotoFile[] = [];
-  let previousItemId: string | null = null;
-  let items = await listItemsAfter(executor, previousItemId, ITEM_BATCH_SIZE);
-  while (items.length > 0) {
-    const separator = previousItemId === null ? '' : ',';
+  let separator = '';
+  await forEachItemBatch(executor, async items => {
     await appendText(separator + serializeMembers(items.map(toBackupItem)));
+    separator = ',';
     for (const { id: itemId, title, photoPath: path } of items) {
       if (path !== null) {
         const byteCount = await getPhotoSize(documentFiles, path);
         photoFiles.push({ itemId, title, path, byteCount });
       }
-      previousItemId = itemId;
     }
     await advanceProgress(items.length);
-    items = await listItemsAfter(executor, previousItemId, ITEM_BATCH_SIZE);
-  }
+  });
   return photoFiles;
 }
 
@@ -126,7 +121,7 @@ async function writePhotos(
   for (const { itemId, title, path, byteCount } of photoFiles) {
     const base64 =
       byteCount === null ? '' : await documentFiles.readBase64(path);
-    if (isJpegBase64(base64)) {
+    if (hasJpegSignature(base64)) {
       // Base64 has no character that JSON escapes.
       await appendText(`${separator}${JSON.stringify(itemId)}:"${base64}"`);
       separator = ',';

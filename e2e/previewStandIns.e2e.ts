@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import {
+  chooseFile,
   downloadFile,
   locateButton,
   locateItemRow,
@@ -105,4 +106,23 @@ test('returns to the free tier when the Pro switch is turned off', async ({
   await page.getByRole('switch', { name: 'Pro', checked: true }).click();
 
   await expect(page.getByText('of 5 free slots used')).toBeVisible();
+});
+
+test('restores the photos of a downloaded backup after a reset', async ({
+  page,
+}) => {
+  await openPreview(page, { seed: 'sample', pro: '1' });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Create backup' }).click();
+  const backupPath = await downloadFile(page, 'Create backup');
+  await openPreview(page, { reset: '1' });
+
+  await pressButton(page, 'Restore backup');
+  await chooseFile(page, 'Choose a file', backupPath);
+  await pressButton(page, 'Restore');
+  await pressButton(page, 'Done');
+
+  await expect(
+    locateItemRow(page, 'World atlas').locator('img'),
+  ).toHaveJSProperty('naturalWidth', 1200);
 });

@@ -7,7 +7,8 @@ const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
 const previewDirectory = fileURLToPath(new URL('../dev', import.meta.url));
 
 console.log(`Backsoon preview: http://localhost:${port}`);
-console.log('The first page load builds the app and can take a minute.\n');
+console.log('The first page load builds the app and can take a minute.');
+console.log('Set PREVIEW_PORT to use another port.\n');
 
 const server = spawn(
   process.execPath,

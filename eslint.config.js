@@ -125,9 +125,6 @@ module.exports = [
       },
     },
     rules: {
-      // The project has no Flow code, and these two rules throw on ESLint 9.
-      'ft-flow/define-flow-type': 'off',
-      'ft-flow/use-flow-type': 'off',
       'import/no-duplicates': 'error',
       'import/order': [
         'error',

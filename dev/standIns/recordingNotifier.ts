@@ -21,7 +21,7 @@ export interface RecordingNotifier extends Notifier {
 
 /** Creates an in-memory `Notifier` that records notifications and displays none. */
 export function createRecordingNotifier(clock: Clock): RecordingNotifier {
-  const pendingById = new Map<string, ScheduledNotification>();
+  const notificationsById = new Map<string, ScheduledNotification>();
   const listeners = new Set<EventListener>();
   const queuedEvents: NotificationEvent[] = [];
   let permission: NotificationPermission = 'undetermined';
@@ -50,18 +50,23 @@ export function createRecordingNotifier(clock: Clock): RecordingNotifier {
           `triggerAt ${notification.triggerAt} is not in the future.`,
         );
       }
-      pendingById.set(notification.id, notification);
+      notificationsById.set(notification.id, notification);
     },
     async cancelNotification(id) {
-      pendingById.delete(id);
+      notificationsById.delete(id);
     },
     async getPendingNotifications() {
-      return [...pendingById.values()]
+      return [...notificationsById.values()]
         .filter(isInFuture)
         .sort(
           (first, second) =>
             Date.parse(first.triggerAt) - Date.parse(second.triggerAt),
         );
+    },
+    async getDisplayedNotifications() {
+      return [...notificationsById.values()].filter(
+        notification => !isInFuture(notification),
+      );
     },
     subscribeToEvents(listener) {
       listeners.add(listener);
@@ -78,7 +83,7 @@ export function createRecordingNotifier(clock: Clock): RecordingNotifier {
       schedulingFails = nextSchedulingFails;
     },
     clearPending() {
-      pendingById.clear();
+      notificationsById.clear();
     },
     async emitEvent(event) {
       if (listeners.size === 0) {

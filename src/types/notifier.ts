@@ -38,6 +38,8 @@ export interface Notifier {
   /** Removes the pending or displayed notification; does nothing for an unknown id. */
   cancelNotification(id: string): Promise<void>;
   getPendingNotifications(): Promise<ScheduledNotification[]>;
+  /** Lists the delivered notifications that the user has not dismissed. */
+  getDisplayedNotifications(): Promise<ScheduledNotification[]>;
   /**
    * Delivers each event once. The tap that launched the app goes to the first
    * listener that subscribes.

@@ -44,6 +44,7 @@ beforeEach(() => {
       pendingEntries.set(notification.id, { notification, trigger });
     },
     cancelNotification: async id => pendingEntries.delete(id),
+    getDisplayedNotifications: jest.fn(),
     getTriggerNotifications: async () => [...pendingEntries.values()],
   };
 });
@@ -188,4 +189,11 @@ test('resolves when the user denies the permission prompt', async () => {
     loadNotifier('ios').requestPermission(),
   ).resolves.toBeUndefined();
   expect(nativeModule.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('lists a displayed notification with its original values', async () => {
+  const { notifier, notification } = await scheduleReminder('android');
+  nativeModule.getDisplayedNotifications.mockResolvedValue([{ notification }]);
+
+  expect(await notifier.getDisplayedNotifications()).toEqual([REMINDER]);
 });

@@ -3,6 +3,7 @@ import notifee, {
   AndroidImportance,
   AuthorizationStatus,
   TriggerType,
+  type Notification,
 } from '@notifee/react-native';
 import type {
   NotificationLabels,
@@ -20,6 +21,14 @@ import {
   registerEventHandlers,
   type ReturnItemHandler,
 } from './notificationEvents';
+
+function parseEntries(
+  entries: { notification: Notification }[],
+): ScheduledNotification[] {
+  return entries
+    .map(entry => parseNotifeeNotification(entry.notification))
+    .filter(notification => notification !== null);
+}
 
 /**
  * Call this once, while the entry file loads: Android runs the background event
@@ -92,10 +101,11 @@ export function createNotifier(
     },
 
     async getPendingNotifications(): Promise<ScheduledNotification[]> {
-      const entries = await notifee.getTriggerNotifications();
-      return entries
-        .map(entry => parseNotifeeNotification(entry.notification))
-        .filter(notification => notification !== null);
+      return parseEntries(await notifee.getTriggerNotifications());
+    },
+
+    async getDisplayedNotifications(): Promise<ScheduledNotification[]> {
+      return parseEntries(await notifee.getDisplayedNotifications());
     },
   };
 }

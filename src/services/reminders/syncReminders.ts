@@ -4,6 +4,8 @@ import type { Instant } from '../../domain/calendarDate';
 import type { Dependencies } from '../../types/dependencies';
 import type { Notifier, ScheduledNotification } from '../../types/notifier';
 import { createDeviceFormatter } from '../environment';
+import { dismissStaleNotifications } from './dismissStaleNotifications';
+import { selectItemNotifications } from './itemNotifications';
 import { listPlannedNotifications } from './plannedNotifications';
 
 /** 'off' means that a planned reminder will not be delivered. */
@@ -50,12 +52,9 @@ async function recordNotificationIds(
   { database }: Dependencies,
   notifications: ScheduledNotification[],
 ): Promise<void> {
-  const itemNotifications = notifications.flatMap(({ id, target }) =>
-    target.type === 'item' ? [{ id, itemId: target.itemId }] : [],
-  );
   await Promise.allSettled([
     database.runTransaction(executor =>
-      replaceNotificationIds(executor, itemNotifications),
+      replaceNotificationIds(executor, selectItemNotifications(notifications)),
     ),
   ]);
 }
@@ -92,6 +91,7 @@ async function applyPlan(
       await notifier.cancelNotification(notification.id);
     }
   }
+  await dismissStaleNotifications(dependencies);
 
   const upcoming = planned.filter(({ triggerAt }) => triggerAt > now);
   if (!(await notifier.hasPermission())) {

@@ -4,5 +4,6 @@ export type CsvErrorCode =
   | 'csvTooManyRows'
   | 'csvTooManyColumns'
   | 'csvTooFewColumns'
+  | 'csvRowTooLong'
   | 'csvInvalidQuote'
   | 'csvNoRows';

@@ -1,12 +1,16 @@
 import { parseAmountMinor } from '../money';
-import { getOriginalValue, parseQuantity } from '../outstanding';
+import {
+  getOriginalValue,
+  parseQuantity,
+  quantitySchema,
+} from '../outstanding';
 import { resolveCurrency, splitAmountCell } from './amountCells';
 import { ENTRY_SEPARATOR, ENTRY_VALUE_SEPARATOR } from './csvFormat';
 import type { ParsedRow } from './importModel';
 import { readValue, RowError, type RowReader } from './rowReader';
 
-/** A spreadsheet can format 6 as "6.00". Three zeros can be a digit group. */
-const ZERO_FRACTION = /[.,]00?$/;
+/** A spreadsheet formats a count, such as "6.00" or "1,200", like an amount without minor units. */
+const ZERO_DECIMAL_CURRENCY = 'JPY';
 
 type RowAmount = Pick<ParsedRow, 'amountMinor' | 'currency'>;
 type RowFigures = RowAmount & Pick<ParsedRow, 'quantity' | 'partialReturns'>;
@@ -42,8 +46,14 @@ function readQuantity(reader: RowReader): number | null {
   if (text === '') {
     return null;
   }
-  const quantity = parseQuantity(text.replace(ZERO_FRACTION, ''));
-  if (quantity === null) {
+  const { data: quantity } = quantitySchema.safeParse(
+    parseAmountMinor(
+      text,
+      ZERO_DECIMAL_CURRENCY,
+      reader.context.decimalSeparator,
+    ),
+  );
+  if (quantity === undefined) {
     throw new RowError('invalidQuantity', 'quantity');
   }
   return quantity;

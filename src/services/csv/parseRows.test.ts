@@ -143,8 +143,11 @@ describe('amounts', () => {
   });
 });
 
-test('reads a quantity with a zero fraction', async () => {
-  expect(await parseCells({ qty: '6.00' })).toMatchObject({ quantity: 6 });
+test.each([
+  ['6.00', 6],
+  ['1,200', 1200],
+])('reads the quantity %s as %d', async (qty, quantity) => {
+  expect(await parseCells({ qty })).toMatchObject({ quantity });
 });
 
 test.each([

@@ -89,6 +89,12 @@ test.each([
   ['a workbook', 'csvNotUtf8', Buffer.from('504b030414000600', 'hex')],
   ['an empty file', 'csvNoRows', ''],
   ['a header-only file', 'csvNoRows', 'item,who\n,\n'],
+  [
+    'a row of 300,000 characters',
+    'csvRowTooLong',
+    `item,who\n${'a'.repeat(300_000)}`,
+  ],
+  ['only a BOM', 'csvNoRows', '\ufeff'],
   ['a single column', 'csvTooFewColumns', 'item\nSaw'],
   ['101 columns', 'csvTooManyColumns', `${'a,'.repeat(100)}a\nSaw,Sam`],
   ['200,001 rows', 'csvTooManyRows', `item,who\n${'a,b\n'.repeat(200_001)}`],

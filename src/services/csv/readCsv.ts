@@ -76,6 +76,14 @@ function splitRows(
     errors,
     meta,
   }: Papa.ParseResult<string[]>): Promise<void> {
+    // Papa parses an unfinished row again with every chunk, which takes quadratic time.
+    if (data.length === 0 && text.length > CHUNK_LENGTH) {
+      throw new AppError(
+        'csvRowTooLong',
+        `row at line ${lineNumber} exceeds ${CHUNK_LENGTH} characters`,
+        { lineNumber },
+      );
+    }
     data.forEach((rawCells, index) => {
       // After an unbalanced quote, the boundaries of all later rows are unknown.
       if (errors[0]?.row === index) {

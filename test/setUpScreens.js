@@ -12,6 +12,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Drawings have no text or role, and make up much of each screen's tree.
+jest.mock('react-native-svg', () => {
+  const Svg = () => null;
+  return { __esModule: true, default: Svg, Svg };
+});
+
 require('react-native-reanimated').setUpTests();
 
 // React captures a stack for each element, which is slow at Jest's limit of 100 frames.

@@ -17,6 +17,7 @@ import { SPACING } from '../../constants/layout';
 import { useDiscardDialog } from '../../hooks/useDiscardDialog';
 import { useOverlay } from '../../hooks/useOverlay';
 import { SheetChangesContext } from '../../hooks/useSheetDiscardGuard';
+import { useToastDismissal } from '../../hooks/useToast';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
 import { SheetContent } from './SheetContent';
@@ -60,6 +61,7 @@ export function Sheet({
     [overlayId, requestClose],
   );
 
+  useToastDismissal();
   useEffect(() => sheetRef.current?.present(), []);
 
   function handleDismiss(): void {

@@ -90,6 +90,14 @@ describe('repayments', () => {
     );
   });
 
+  test('removes the Undo toast that would cover the next sheet', async () => {
+    await recordRepayment('20');
+
+    await pressButton('Part returned');
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   test('removes an entry', async () => {
     await recordRepayment('20');
 

@@ -8,6 +8,7 @@ import { ProOffer } from '../../components/pro/ProOffer';
 import { PurchaseBar } from '../../components/pro/PurchaseBar';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSettings } from '../../hooks/useSettings';
+import { useToastDismissal } from '../../hooks/useToast';
 import type { RouteProps } from '../../types/navigation';
 
 export function PaywallScreen({
@@ -16,6 +17,7 @@ export function PaywallScreen({
 }: RouteProps<'Paywall'>): ReactElement {
   const { t } = useFormatter();
   const { isPro } = useSettings();
+  useToastDismissal();
   return (
     <Screen>
       <ScreenHeader exitAction="close" />

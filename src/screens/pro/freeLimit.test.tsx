@@ -5,6 +5,7 @@ import {
   pressButton,
   renderApp,
   selectOption,
+  triggerEvent,
 } from '../../../test/renderApp';
 import {
   doublePressButton,
@@ -23,7 +24,7 @@ const LIMIT_REASON = /^The free version holds 5 active items/;
 /** More than five items give the state after a free user restores a large backup. */
 async function renderFreeApp(itemCount: number) {
   const dependencies = await createTestDependencies({ isPro: true });
-  await addItems(dependencies, itemCount);
+  await addItems(dependencies, itemCount, index => ({ id: `item-${index}` }));
   await dependencies.database.runTransaction(executor =>
     setProStatus(executor, false),
   );
@@ -134,13 +135,12 @@ describe('above the limit', () => {
     expect(listRowTitles()).toContain('Item 1');
   });
 
-  test('closes a sheet that would cover the paywall', async () => {
+  test('removes a toast that would cover the price', async () => {
     await returnFirstItem();
-    await pressButton('Category');
 
-    await pressButton('Undo');
+    await saveTent();
 
-    expect(screen.getByText(LIMIT_REASON)).toBeOnTheScreen();
+    expect(screen.queryByText('Item 1 is back')).toBeNull();
   });
 
   test('opens one paywall on a double tap on "Undo returned"', async () => {
@@ -152,4 +152,16 @@ describe('above the limit', () => {
 
     expect(listRowTitles()).toEqual(['Item 1']);
   });
+});
+
+test('closes a sheet that would cover the paywall', async () => {
+  const { notifier } = await renderFreeApp(6);
+  await pressButton('Category');
+  await triggerEvent(() =>
+    notifier.emitEvent({ type: 'returnedActionPressed', itemId: 'item-0' }),
+  );
+
+  await pressButton('Undo');
+
+  expect(screen.getByText(LIMIT_REASON)).toBeOnTheScreen();
 });

@@ -1,3 +1,5 @@
+import { ar } from './locales/ar';
+import { de } from './locales/de';
 import { en } from './locales/en';
 
 type Namespace = keyof typeof en;
@@ -10,4 +12,4 @@ declare module 'i18next' {
   }
 }
 
-export const RESOURCES = { en };
+export const RESOURCES = { en, ar, de };

@@ -1,6 +1,8 @@
 import { ar } from './locales/ar';
 import { de } from './locales/de';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
 
 type Namespace = keyof typeof en;
 
@@ -12,4 +14,4 @@ declare module 'i18next' {
   }
 }
 
-export const RESOURCES = { en, ar, de };
+export const RESOURCES = { en, ar, fr, de, es };

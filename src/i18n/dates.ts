@@ -8,6 +8,21 @@ import { parseCalendarDate, type CalendarDate } from '../domain/calendarDate';
 import type { Language } from '../domain/language';
 
 const DATE_LOCALES = { en: enUS, ar, fr, de, es };
+const DAY_MONTH_PATTERNS: Record<Language, string> = {
+  en: 'd MMM',
+  ar: 'd MMM',
+  // The French locale writes an ordinal only for the first day: "1er mars".
+  fr: 'do MMM',
+  de: 'd. MMM',
+  es: 'd MMM',
+};
+const WEEKDAY_PATTERNS: Record<Language, string> = {
+  en: 'EEE',
+  ar: 'EEEE',
+  fr: 'EEE',
+  de: 'EEE,',
+  es: 'EEE,',
+};
 const YEAR_LENGTH = 4;
 
 /** `pattern` uses the tokens of date-fns. */
@@ -27,13 +42,23 @@ export function formatShortDate(
   today: CalendarDate,
   language: Language,
 ): string {
-  const pattern = language === 'de' ? 'd. MMM' : 'd MMM';
+  const pattern = DAY_MONTH_PATTERNS[language];
   const isCurrentYear = date.startsWith(today.slice(0, YEAR_LENGTH));
   return formatDatePattern(
     date,
     isCurrentYear ? pattern : `${pattern} yyyy`,
     language,
   );
+}
+
+/** Returns text such as "Tue 15 Jun". */
+export function formatShortDateWithWeekday(
+  date: CalendarDate,
+  today: CalendarDate,
+  language: Language,
+): string {
+  const weekday = formatDatePattern(date, WEEKDAY_PATTERNS[language], language);
+  return `${weekday} ${formatShortDate(date, today, language)}`;
 }
 
 export function formatClockHour(
@@ -43,7 +68,9 @@ export function formatClockHour(
 ): string {
   // No time zone changes its offset on this arbitrary day.
   const time = new Date(2001, 0, 10, hour);
-  return format(time, uses24HourClock ? 'H:mm' : 'h:mm a', {
+  // Spanish writes "p.m.", which is the wide form in date-fns.
+  const twelveHourPattern = language === 'es' ? 'h:mm aaaa' : 'h:mm a';
+  return format(time, uses24HourClock ? 'H:mm' : twelveHourPattern, {
     locale: DATE_LOCALES[language],
   });
 }

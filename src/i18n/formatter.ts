@@ -5,7 +5,7 @@ import { isItemActive, type Item } from '../domain/item';
 import type { Language } from '../domain/language';
 import type { Money } from '../domain/money';
 import { getOriginalValue, getOutstandingValue } from '../domain/outstanding';
-import { formatDatePattern, formatShortDate } from './dates';
+import { formatShortDate, formatShortDateWithWeekday } from './dates';
 import { formatCurrency } from './numbers';
 import { getTranslator } from '.';
 
@@ -72,7 +72,7 @@ export function createFormatter(
     t,
     formatDate,
     formatDateWithWeekday: date =>
-      `${formatDatePattern(date, 'EEE', language)} ${formatDate(date)}`,
+      formatShortDateWithWeekday(date, today, language),
     formatRelativeDate: date =>
       date === today ? t('common:today') : formatDate(date),
     formatMoney: money => formatCurrency(money, language),

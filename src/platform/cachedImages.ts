@@ -1,19 +1,42 @@
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-const LIBRARY_CACHE_PREFIXES = [
+/** The cache file to which `viewCapturer` writes. */
+export const CAPTURE_FILE_NAME = 'capture.png';
+
+const CACHE_PREFIXES = [
+  CAPTURE_FILE_NAME,
   'ImageManipulator', // expo-image-manipulator
-  'ReactNative-snapshot-image', // react-native-view-shot
-  'rn_image_picker_lib_temp_', // react-native-image-picker
+  'rn_image_picker_lib_temp_', // react-native-image-picker on Android
 ];
+/** On iOS, react-native-image-picker writes <UUID>.<extension> to tmp. */
+const IOS_PICKED_PHOTO_NAME = /^[\dA-F-]{36}\.(gif|jpg|png)$/;
+
+function deleteEntries(
+  directory: Directory,
+  shouldDelete: (name: string) => boolean,
+): void {
+  if (!directory.exists) {
+    return;
+  }
+  for (const entry of directory.list()) {
+    if (shouldDelete(entry.name)) {
+      entry.delete();
+    }
+  }
+}
 
 /**
  * Deletes the image libraries' temporary files, which would otherwise outlive a
  * deleted item. Call this only at process start, when no draft refers to one.
  */
 export async function deleteCachedImages(): Promise<void> {
-  for (const entry of Paths.cache.list()) {
-    if (LIBRARY_CACHE_PREFIXES.some(prefix => entry.name.startsWith(prefix))) {
-      entry.delete();
-    }
+  deleteEntries(Paths.cache, name =>
+    CACHE_PREFIXES.some(prefix => name.startsWith(prefix)),
+  );
+  if (Platform.OS === 'ios') {
+    deleteEntries(new Directory(Paths.document.parentDirectory, 'tmp'), name =>
+      IOS_PICKED_PHOTO_NAME.test(name),
+    );
   }
 }

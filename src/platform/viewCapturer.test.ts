@@ -1,23 +1,48 @@
-import { captureRef } from 'react-native-view-shot';
+import { File } from 'expo-file-system';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { viewCapturer } from './viewCapturer';
 
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(),
+  releaseCapture: jest.fn(),
+}));
+
+const target = { current: {} };
+
+function mockCapture(uriOrPath, content) {
+  const file = new File('file:///mock/tmp/1.png');
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  captureRef.mockResolvedValue(uriOrPath);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+});
 
 test.each([
-  ['iOS', '/cache/card.png'],
-  ['Android', 'file:///cache/card.png'],
-])('returns a file URI for the %s result', async (_, result) => {
-  captureRef.mockResolvedValue(result);
+  ['a path on iOS', '/mock/tmp/1.png'],
+  ['a URI on Android', 'file:///mock/tmp/1.png'],
+])('returns the image that is reported as %s', async (content, uriOrPath) => {
+  mockCapture(uriOrPath, content);
 
-  expect(await viewCapturer.captureView({ current: {} })).toBe(
-    'file:///cache/card.png',
-  );
+  const uri = await viewCapturer.captureView(target);
+
+  expect(await new File(uri).text()).toBe(content);
+});
+
+test("releases the library's temporary file", async () => {
+  mockCapture('/mock/tmp/1.png', 'pixels');
+
+  await viewCapturer.captureView(target);
+
+  expect(releaseCapture).toHaveBeenCalledWith('/mock/tmp/1.png');
 });
 
 test('rejects when the capture fails', async () => {
-  captureRef.mockRejectedValue(new Error('The content size must not be zero'));
+  captureRef.mockRejectedValue(new Error('No view found with reactTag: 7'));
 
-  await expect(viewCapturer.captureView({ current: {} })).rejects.toThrow(
-    'must not be zero',
+  await expect(viewCapturer.captureView(target)).rejects.toThrow(
+    'No view found',
   );
 });

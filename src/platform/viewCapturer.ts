@@ -1,5 +1,7 @@
-import { captureRef } from 'react-native-view-shot';
+import { File, Paths } from 'expo-file-system';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 import type { CaptureTarget, ViewCapturer } from '../types/images';
+import { CAPTURE_FILE_NAME } from './cachedImages';
 
 export const viewCapturer: ViewCapturer = {
   async captureView(target: CaptureTarget): Promise<string> {
@@ -10,6 +12,14 @@ export const viewCapturer: ViewCapturer = {
       useRenderInContext: true,
     });
     // iOS resolves to a path, Android to a URI.
-    return uriOrPath.startsWith('/') ? `file://${uriOrPath}` : uriOrPath;
+    const uri = uriOrPath.startsWith('/') ? `file://${uriOrPath}` : uriOrPath;
+    // The library can write outside the cache, where `deleteCachedImages` does not look.
+    const cachedFile = new File(Paths.cache, CAPTURE_FILE_NAME);
+    try {
+      await new File(uri).copy(cachedFile, { overwrite: true });
+    } finally {
+      releaseCapture(uriOrPath);
+    }
+    return cachedFile.uri;
   },
 };

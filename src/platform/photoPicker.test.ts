@@ -52,6 +52,14 @@ test('rejects when the library resolves with any other error', async () => {
   );
 });
 
+test('rejects when iOS could not load the picked photo', async () => {
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ uri: 'file:///gallery.jpg', width: 0, height: 0 }],
+  });
+
+  await expect(photoPicker.pickPhoto('gallery')).rejects.toThrow('width 0');
+});
+
 test.each([
   ['blocked', 'denied'],
   ['unavailable', 'unavailable'],

@@ -22,11 +22,15 @@ function toPickResult(response: ImagePickerResponse): PhotoPickResult {
   if (errorCode === 'camera_unavailable') {
     return { status: 'unavailable' };
   }
-  const uri = assets?.[0]?.uri;
+  const { uri, width } = assets?.[0] ?? {};
   if (!uri) {
     throw new Error(
       `The image picker returned no uri: errorCode is ${errorCode}, errorMessage is ${errorMessage}`,
     );
+  }
+  // iOS returns a uri without a file when it cannot download an iCloud photo.
+  if (width === 0) {
+    throw new Error(`The picked photo ${uri} has width 0, expected >= 1`);
   }
   return { status: 'picked', uri };
 }

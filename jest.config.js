@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
+  '@formatjs',
   '@gorhom',
   '@notifee',
   '@reduxjs',

@@ -30,8 +30,8 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d*))?$/,
 };
 const DIGIT_GROUP_LENGTH = 3;
-const ARABIC_DECIMAL_SEPARATOR = '٫';
-const ARABIC_GROUP_SEPARATOR = '٬';
+export const ARABIC_DECIMAL_SEPARATOR = '٫';
+export const ARABIC_GROUP_SEPARATOR = '٬';
 
 export function getDecimalCount(currency: string): number {
   if (ZERO_DECIMAL_CURRENCIES.has(currency)) {

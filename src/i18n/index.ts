@@ -1,10 +1,9 @@
-// Hermes has no Intl.PluralRules, without which i18next uses English plural forms.
-import 'intl-pluralrules';
+import './polyfills';
 import { createInstance, type TFunction } from 'i18next';
 import { FALLBACK_LANGUAGE, type Language } from '../domain/language';
 import { RESOURCES } from './resources';
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
 i18n.init({
   resources: RESOURCES,

@@ -116,15 +116,16 @@ test('the source code uses every English key', () => {
 });
 
 describe('on an engine without Intl.PluralRules', () => {
-  const { PluralRules } = Intl;
+  const { Locale, PluralRules } = Intl;
 
   beforeEach(() => {
     Reflect.deleteProperty(Intl, 'PluralRules');
+    Reflect.deleteProperty(Intl, 'Locale');
     jest.resetModules();
   });
 
   afterEach(() => {
-    Object.assign(Intl, { PluralRules });
+    Object.assign(Intl, { Locale, PluralRules });
   });
 
   test.each([
@@ -134,6 +135,7 @@ describe('on an engine without Intl.PluralRules', () => {
     [3, '3 أيام'],
     [11, '11 يومًا'],
     [100, '100 يوم'],
+    [1003, '1003 أيام'],
   ])('formats %i days in Arabic as "%s"', (count, expected) => {
     const { getTranslator } = jest.requireActual<typeof import('.')>('.');
 

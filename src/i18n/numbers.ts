@@ -1,5 +1,11 @@
 import type { Language } from '../domain/language';
-import { getDecimalCount, type Money } from '../domain/money';
+import {
+  ARABIC_DECIMAL_SEPARATOR,
+  ARABIC_GROUP_SEPARATOR,
+  getDecimalCount,
+  type Money,
+} from '../domain/money';
+import { convertToAsciiDigits } from '../domain/text';
 
 // Constructing an Intl.NumberFormat costs far more than using one.
 const currencyFormats = new Map<string, Intl.NumberFormat>();
@@ -20,5 +26,10 @@ export function formatCurrency(
       maximumFractionDigits: decimalCount,
     });
   currencyFormats.set(cacheKey, currencyFormat);
-  return currencyFormat.format(amountMinor / 10 ** decimalCount);
+  // Hermes on iOS ignores "nu-latn".
+  return convertToAsciiDigits(
+    currencyFormat.format(amountMinor / 10 ** decimalCount),
+  )
+    .replace(ARABIC_DECIMAL_SEPARATOR, '.')
+    .replaceAll(ARABIC_GROUP_SEPARATOR, ',');
 }

@@ -15,7 +15,6 @@ export async function shareImage(
   // The timestamp keeps an earlier image intact while its share target still reads it.
   const fileName = `backsoon-${clock.getNow().getTime()}.png`;
   const path = await prepareTemporaryPath(dependencies, fileName);
-  // Android can capture into the external cache, which the share sheet cannot expose.
   await cacheFiles.copyFromUri(await viewCapturer.captureView(target), path);
   return shareSheet.shareFile({
     uri: cacheFiles.getFileUri(path),

@@ -11,11 +11,18 @@ const MONTH_PATTERNS = ['MMM', 'MMMM', 'LLL'];
 /** A Latin or an Arabic comma. */
 const WORD_SEPARATOR = /[,،]/;
 
-/** Lists the comma-separated words of the translations in every language, English first. */
+/**
+ * Lists the comma-separated words of the translations in every language. Each translation
+ * has its most specific word first, and the merged list keeps that order across languages.
+ */
 function listKeywords(...keys: ParseKeys[]): string[] {
   return LANGUAGES.map(getTranslator)
-    .flatMap(t => keys.flatMap(key => t(key).split(WORD_SEPARATOR)))
-    .map(toKeyword)
+    .map(t => keys.flatMap(key => t(key).split(WORD_SEPARATOR)))
+    .flatMap(words =>
+      words.map((word, index) => ({ word, rank: index / words.length })),
+    )
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ word }) => toKeyword(word))
     .filter(keyword => keyword !== '');
 }
 

@@ -97,3 +97,15 @@ describe('the vocabulary of all languages', () => {
     }
   });
 });
+
+test.each([
+  ['returnedAt', ['Status', 'Zurückgegeben am']],
+  ['returnedAt', ['Status', 'Date returned']],
+  ['returnedAt', ['Returned', 'Returned on']],
+  ['category', ['Type', 'Catégorie']],
+  ['category', ['Type', 'Category']],
+])('takes %s from the more specific header of %j', (field, headers) => {
+  expect(matchHeaders(headers, buildVocabulary())).toMatchObject({
+    [field]: 1,
+  });
+});

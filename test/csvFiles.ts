@@ -1,11 +1,10 @@
-import { forEachItemBatch } from '../src/db/csvQueries';
 import type { ImportOptions } from '../src/domain/csv/importModel';
-import type { LabeledItem } from '../src/domain/item';
 import { exportCsv, shareCsv } from '../src/services/csv/exportCsv';
 import { importCsv } from '../src/services/csv/importCsv';
 import { previewImport } from '../src/services/csv/planImport';
 import { pickCsv, readCsv } from '../src/services/csv/readCsv';
 import type { DeviceLocale } from '../src/types/device';
+import { listAllItems } from './storedData';
 import type { TestDependencies } from './testDependencies';
 import { createTestTask } from './testTask';
 
@@ -56,14 +55,8 @@ export async function previewCsvText(
   return result;
 }
 
-export async function listStoredItems({ database }: TestDependencies) {
-  const items: LabeledItem[] = [];
-  await database.runRead(executor =>
-    forEachItemBatch(executor, async batch => {
-      items.push(...batch);
-    }),
-  );
-  return items;
+export function listStoredItems({ database }: TestDependencies) {
+  return database.runRead(listAllItems);
 }
 
 /** Resolves to all items that are stored after the import. */

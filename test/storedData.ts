@@ -1,10 +1,18 @@
 import { listCategories } from '../src/db/categoryRepository';
-import { listItemBatch } from '../src/db/itemRepository';
+import { forEachItemBatch } from '../src/db/itemRepository';
 import { listAllPeople } from '../src/db/personRepository';
+import type { LabeledItem } from '../src/domain/item';
 import { PHOTO_DIRECTORY } from '../src/services/files/photoFiles';
+import type { SqlExecutor } from '../src/types/database';
 import type { Dependencies } from '../src/types/dependencies';
 
-const NO_LIMIT = -1;
+export async function listAllItems(executor: SqlExecutor) {
+  const items: LabeledItem[] = [];
+  await forEachItemBatch(executor, async batch => {
+    items.push(...batch);
+  });
+  return items;
+}
 
 /**
  * Reads every record, with each photo's content in place of its path. Rejects when
@@ -12,7 +20,7 @@ const NO_LIMIT = -1;
  */
 export function readStoredData({ database, documentFiles }: Dependencies) {
   return database.runRead(async executor => {
-    const items = await listItemBatch(executor, 0, NO_LIMIT);
+    const items = await listAllItems(executor);
     return {
       people: await listAllPeople(executor),
       categories: await listCategories(executor),

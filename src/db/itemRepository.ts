@@ -6,12 +6,13 @@ import type { SqlExecutor } from '../types/database';
 import {
   decodeItemRow,
   encodeItemRow,
-  SELECT_ITEMS,
   SELECT_LABELED_ITEMS,
   WRITTEN_ITEM_COLUMNS,
   type ItemRow,
 } from './itemRow';
 import { querySingleRow, queryValue, upsertRows } from './statements';
+
+const ITEM_BATCH_SIZE = 1000;
 
 export async function findItem(
   executor: SqlExecutor,
@@ -52,24 +53,33 @@ export async function listActiveItemsOfPerson(
   personId: string,
 ): Promise<LabeledItem[]> {
   const rows = await executor.queryRows<ItemRow<LabeledItem>>(
-    `${SELECT_LABELED_ITEMS} WHERE personId = ? AND returnedAt IS NULL 
-     ORDER BY direction = 'borrowed', loanDate, rowid`,
+    `${SELECT_LABELED_ITEMS} WHERE personId = ? AND returnedAt IS NULL
+     ORDER BY direction DESC, loanDate, rowid`,
     [personId],
   );
   return rows.map(decodeItemRow);
 }
 
-/** Lists up to `limit` items of any status in insertion order, skipping `offset`. */
-export async function listItemBatch(
+/** Visits every item in insertion order. Seeking by rowid, unlike OFFSET, takes linear time. */
+export async function forEachItemBatch(
   executor: SqlExecutor,
-  offset: number,
-  limit: number,
-): Promise<Item[]> {
-  const rows = await executor.queryRows<ItemRow>(
-    `${SELECT_ITEMS} ORDER BY rowid LIMIT ? OFFSET ?`,
-    [limit, offset],
-  );
-  return rows.map(decodeItemRow);
+  visitBatch: (items: LabeledItem[]) => Promise<void>,
+): Promise<void> {
+  let lastItemId: string | null = null;
+  while (true) {
+    const rows: ItemRow<LabeledItem>[] = await executor.queryRows(
+      `${SELECT_LABELED_ITEMS}
+       WHERE rowid > coalesce((SELECT rowid FROM items WHERE id = ?), 0)
+       ORDER BY rowid LIMIT ?`,
+      [lastItemId, ITEM_BATCH_SIZE],
+    );
+    const lastRow = rows.at(-1);
+    if (lastRow === undefined) {
+      return;
+    }
+    await visitBatch(rows.map(decodeItemRow));
+    lastItemId = lastRow.id;
+  }
 }
 
 export async function listPhotoPaths(executor: SqlExecutor): Promise<string[]> {
@@ -80,9 +90,11 @@ export async function listPhotoPaths(executor: SqlExecutor): Promise<string[]> {
 }
 
 export function countActiveItems(executor: SqlExecutor): Promise<number> {
+  // The `direction` term selects an index that holds no returned item.
   return queryValue(
     executor,
-    'SELECT count(*) FROM items WHERE returnedAt IS NULL',
+    `SELECT count(*) FROM items
+     WHERE returnedAt IS NULL AND direction IN ('lent', 'borrowed')`,
   );
 }
 

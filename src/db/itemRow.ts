@@ -50,9 +50,7 @@ export const WRITTEN_ITEM_COLUMNS = [
   'outstandingValue',
 ] as const;
 
-export const SELECT_ITEMS = `SELECT ${MODEL_COLUMNS.join(', ')} FROM items`;
-
-// Unlike joins, these subqueries do not run for the rows that a page skips.
+// Unlike joins, subqueries leave `id`, `rowid` and `createdAt` unambiguous in appended clauses.
 export const SELECT_LABELED_ITEMS = `
   SELECT ${MODEL_COLUMNS.join(', ')},
     (SELECT name FROM people WHERE people.id = personId) AS personName,

@@ -1,6 +1,6 @@
 import { countRecords } from '../../db/backupQueries';
 import { listCategories } from '../../db/categoryRepository';
-import { forEachItemBatch } from '../../db/csvQueries';
+import { forEachItemBatch } from '../../db/itemRepository';
 import { listAllPeople } from '../../db/personRepository';
 import { getSettings } from '../../db/settingsRepository';
 import {

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { countFieldUsage, forEachItemBatch } from '../../db/csvQueries';
+import { countFieldUsage } from '../../db/csvQueries';
+import { forEachItemBatch } from '../../db/itemRepository';
 import {
   BASE_FIELDS,
   EXTRA_FIELDS,

@@ -1,4 +1,6 @@
-import { countFieldUsage, forEachItemBatch } from '../../db/csvQueries';
+import { countFieldUsage } from '../../db/csvQueries';
+import { forEachItemBatch } from '../../db/itemRepository';
+import { addToGroup } from '../../domain/collections';
 import type { ParsedRow } from '../../domain/csv/importModel';
 import { isItemActive, type Item } from '../../domain/item';
 import { normalizeSearchText } from '../../domain/text';
@@ -6,7 +8,6 @@ import type { SqlExecutor } from '../../types/database';
 import type { Task } from '../../types/task';
 import { reportProgress } from '../reportProgress';
 import { forEachValue, splitTask } from './batches';
-import { addToGroup } from './collections';
 import { getPersonKey, type PersonMatch } from './matchPeople';
 
 type Loan = Item | ParsedRow;

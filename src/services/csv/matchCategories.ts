@@ -8,12 +8,12 @@ import {
   MONEY_CATEGORY_ID,
   type Category,
 } from '../../domain/category';
+import { memoizeByText } from '../../domain/collections';
 import type { ImportPreview, ParsedRow } from '../../domain/csv/importModel';
 import type { Language } from '../../domain/language';
 import { normalizeSearchText } from '../../domain/text';
 import { getTranslator } from '../../i18n';
 import type { SqlExecutor } from '../../types/database';
-import { memoizeByText } from './collections';
 
 export interface CategoryMatches extends Pick<
   ImportPreview,

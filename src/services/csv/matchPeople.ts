@@ -1,11 +1,11 @@
 import { v4 as generateUuid } from 'uuid';
 import type { Instant } from '../../domain/calendarDate';
+import { addToGroup } from '../../domain/collections';
 import type { ParsedFile, ParsedRow } from '../../domain/csv/importModel';
 import type { Person } from '../../domain/person';
 import { normalizeSearchText } from '../../domain/text';
 import type { Task } from '../../types/task';
 import { forEachValue, splitTask } from './batches';
-import { addToGroup } from './collections';
 
 export interface PersonMatch {
   /** Has the row's phone when the stored person has none. */

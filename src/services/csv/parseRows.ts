@@ -1,3 +1,4 @@
+import { memoizeByText } from '../../domain/collections';
 import { parseDateCandidates, selectDate } from '../../domain/csv/dateCells';
 import type {
   AmbiguousDate,
@@ -14,7 +15,6 @@ import { getToday } from '../environment';
 import { toReturnInstant } from '../items/returns';
 import { forEachValue, splitTask } from './batches';
 import { buildVocabulary } from './buildVocabulary';
-import { memoizeByText } from './collections';
 import { detectNotation } from './detectNotation';
 
 /** An export can come from a device in any region. */

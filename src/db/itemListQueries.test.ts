@@ -175,3 +175,11 @@ test('suggests the newest item of each title with a word that starts with the ty
     { title: 'Hammer drill' },
   ]);
 });
+
+test('lists items with equal sort keys in insertion order', async () => {
+  await insertItems(dependencies, [{ id: 'c' }, { id: 'a' }, { id: 'b' }]);
+
+  const items = await listPage(LENT_QUERY);
+
+  expect(items.map(({ id }) => id)).toEqual(['c', 'a', 'b']);
+});

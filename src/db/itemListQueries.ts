@@ -11,15 +11,16 @@ import { joinConditions, type SqlFragment } from './statements';
 
 const TITLE_SUGGESTION_COUNT = 3;
 
-// Each order ends with `id`, so that pages never overlap.
+// Each order ends with `rowid`, as every index does, so that pages never overlap.
 const ACTIVE_ORDERS: Record<ItemSort, string> = {
-  dueFirst: 'dueDate NULLS LAST, loanDate, createdAt, id',
-  longestOut: 'loanDate, createdAt, id',
-  newest: 'loanDate DESC, createdAt DESC, id DESC',
-  title: 'searchTitle, id',
+  dueFirst: 'dueDate NULLS LAST, loanDate, createdAt, rowid',
+  longestOut: 'loanDate, createdAt, rowid',
+  newest: 'loanDate DESC, createdAt DESC, rowid DESC',
+  title: 'searchTitle, rowid',
 };
-const HISTORY_ORDER = 'returnedAt DESC, id DESC';
-const PERSON_ORDER = `returnedAt DESC NULLS FIRST, direction = 'borrowed', ${ACTIVE_ORDERS.dueFirst}`;
+const HISTORY_ORDER = 'returnedAt DESC, rowid DESC';
+// `direction DESC` puts 'lent' before 'borrowed'.
+const PERSON_ORDER = `returnedAt DESC NULLS FIRST, direction DESC, ${ACTIVE_ORDERS.dueFirst}`;
 
 function buildSearchConditions(searchText: string): SqlFragment[] {
   return splitSearchWords(searchText).map(word => ({
@@ -45,7 +46,8 @@ function buildListClauses(query: ItemListQuery): {
       return {
         conditions: [
           {
-            sql: 'direction = ? AND returnedAt IS NULL',
+            // Without likely(), a person filter would scan the index of the sort order.
+            sql: 'likely(direction = ?) AND returnedAt IS NULL',
             parameters: [query.direction],
           },
           ...buildFilterConditions('personId', query.personId),
@@ -80,8 +82,11 @@ export async function listItemPage(
 ): Promise<LabeledItem[]> {
   const { conditions, order } = buildListClauses(query);
   const where = joinConditions(conditions);
+  // Where no index gives `order`, the subquery sorts row ids and not whole rows.
   const rows = await executor.queryRows<ItemRow<LabeledItem>>(
-    `${SELECT_LABELED_ITEMS} WHERE ${where.sql} ORDER BY ${order} LIMIT ? OFFSET ?`,
+    `${SELECT_LABELED_ITEMS} WHERE rowid IN (
+       SELECT rowid FROM items WHERE ${where.sql} ORDER BY ${order} LIMIT ? OFFSET ?
+     ) ORDER BY ${order}`,
     [...where.parameters, ITEM_PAGE_SIZE, pageIndex * ITEM_PAGE_SIZE],
   );
   return rows.map(decodeItemRow);

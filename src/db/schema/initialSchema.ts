@@ -11,7 +11,7 @@ export const INITIAL_SCHEMA = `
     createdAt TEXT NOT NULL,
     searchName TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX peopleByName ON people (searchName, id);
+  CREATE INDEX peopleByName ON people (searchName);
 
   CREATE TABLE categories (
     id TEXT PRIMARY KEY,
@@ -59,20 +59,17 @@ export const INITIAL_SCHEMA = `
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX itemsByPerson ON items (personId, createdAt);
-  CREATE INDEX itemsByCategory ON items (categoryId);
+  CREATE INDEX itemsByPerson ON items (personId, returnedAt DESC, direction DESC, dueDate, createdAt);
   CREATE INDEX itemsByTitle ON items (searchTitle, createdAt);
   CREATE INDEX itemsWithPhoto ON items (photoPath) WHERE photoPath IS NOT NULL;
   CREATE INDEX itemsWithNotifications ON items (id) WHERE notificationIds <> '[]';
-  CREATE INDEX returnedItems ON items (direction, returnedAt, id)
+  CREATE INDEX returnedItems ON items (direction, returnedAt)
     WHERE returnedAt IS NOT NULL;
-  CREATE INDEX activeItemsByDueDate ON items (direction, dueDate, loanDate, createdAt, id)
+  CREATE INDEX activeItemsByDueDate ON items (direction, dueDate, loanDate, createdAt)
     WHERE returnedAt IS NULL;
-  CREATE INDEX activeItemsByLoanDate ON items (direction, loanDate, createdAt, id)
+  CREATE INDEX activeItemsByLoanDate ON items (direction, loanDate, createdAt)
     WHERE returnedAt IS NULL;
-  CREATE INDEX activeItemsByTitle ON items (direction, searchTitle, id)
-    WHERE returnedAt IS NULL;
-  CREATE INDEX activeItemsByPerson ON items (personId, direction, dueDate)
+  CREATE INDEX activeItemsByTitle ON items (direction, searchTitle)
     WHERE returnedAt IS NULL;
   CREATE INDEX activeItemsWithAmount ON items (direction, currency, outstandingValue)
     WHERE returnedAt IS NULL AND currency IS NOT NULL;

@@ -4,6 +4,7 @@ import {
   parseCalendarDate,
   type CalendarDate,
 } from './calendarDate';
+import { addToGroup } from './collections';
 import type { Direction, Item } from './item';
 
 export const MAX_OFFSET_DAYS = 7;
@@ -20,11 +21,9 @@ export interface ReminderGroup extends ReminderOptions {
 }
 
 interface Occurrence {
-  date: CalendarDate;
+  group: ReminderGroup;
   offsetDays: number;
 }
-
-type GroupOccurrence = ReminderGroup & Occurrence;
 
 export type Reminder = { id: string; time: Date } & (
   | { type: 'item'; itemId: string; offsetDays: number }
@@ -40,19 +39,8 @@ export function getReminderTime(
   return setHours(parseCalendarDate(date), reminderHour);
 }
 
-function listOccurrences({
-  dueDate,
-  remind3,
-  remind7,
-}: ReminderOptions): Occurrence[] {
-  if (dueDate === null) {
-    return [];
-  }
-  const offsets = [0, ...(remind3 ? [3] : []), ...(remind7 ? [7] : [])];
-  return offsets.map(offsetDays => ({
-    offsetDays,
-    date: addCalendarDays(dueDate, offsetDays),
-  }));
+function listOffsetDays({ remind3, remind7 }: ReminderOptions): number[] {
+  return [0, ...(remind3 ? [3] : []), ...(remind7 ? [7] : [])];
 }
 
 export function listUpcomingReminderDates(
@@ -60,39 +48,49 @@ export function listUpcomingReminderDates(
   reminderHour: number,
   now: Date,
 ): CalendarDate[] {
-  return listOccurrences(options)
-    .map(occurrence => occurrence.date)
+  const { dueDate } = options;
+  if (dueDate === null) {
+    return [];
+  }
+  return listOffsetDays(options)
+    .map(offsetDays => addCalendarDays(dueDate, offsetDays))
     .filter(date => getReminderTime(date, reminderHour) > now);
 }
 
 function groupOccurrencesByDate(
   groups: ReminderGroup[],
-): Map<CalendarDate, GroupOccurrence[]> {
-  const occurrencesByDate = new Map<CalendarDate, GroupOccurrence[]>();
+): Map<CalendarDate, Occurrence[]> {
+  const groupsByDueDate = new Map<CalendarDate, ReminderGroup[]>();
   for (const group of groups) {
-    for (const occurrence of listOccurrences(group)) {
-      const others = occurrencesByDate.get(occurrence.date) ?? [];
-      occurrencesByDate.set(occurrence.date, [
-        ...others,
-        { ...group, ...occurrence },
-      ]);
+    if (group.dueDate !== null) {
+      addToGroup(groupsByDueDate, group.dueDate, group);
+    }
+  }
+
+  // Date arithmetic is the main cost, so it runs for each due date, not each group.
+  const occurrencesByDate = new Map<CalendarDate, Occurrence[]>();
+  for (const [dueDate, dueGroups] of groupsByDueDate) {
+    for (const offsetDays of new Set(dueGroups.flatMap(listOffsetDays))) {
+      const date = addCalendarDays(dueDate, offsetDays);
+      dueGroups
+        .filter(group => listOffsetDays(group).includes(offsetDays))
+        .forEach(group =>
+          addToGroup(occurrencesByDate, date, { group, offsetDays }),
+        );
     }
   }
   return occurrencesByDate;
 }
 
-function countItems(
-  occurrences: GroupOccurrence[],
-  direction: Direction,
-): number {
+function countItems(occurrences: Occurrence[], direction: Direction): number {
   return occurrences
-    .filter(occurrence => occurrence.direction === direction)
-    .reduce((sum, occurrence) => sum + occurrence.itemIds.length, 0);
+    .filter(({ group }) => group.direction === direction)
+    .reduce((sum, { group }) => sum + group.itemIds.length, 0);
 }
 
 function planDay(
   date: CalendarDate,
-  occurrences: GroupOccurrence[],
+  occurrences: Occurrence[],
   reminderHour: number,
 ): Reminder[] {
   const time = getReminderTime(date, reminderHour);
@@ -109,8 +107,8 @@ function planDay(
       },
     ];
   }
-  return occurrences.flatMap(({ itemIds, offsetDays }) =>
-    itemIds.map(itemId => ({
+  return occurrences.flatMap(({ group, offsetDays }) =>
+    group.itemIds.map(itemId => ({
       type: 'item',
       id: `${itemId}:${offsetDays}`,
       time,

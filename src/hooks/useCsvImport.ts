@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { hasRequiredFields } from '../domain/csv/columnMapping';
 import type {
   AmbiguousDate,
@@ -15,6 +16,7 @@ import {
   usePreviewImportMutation,
   useReadCsvMutation,
 } from '../store/api/csvApi';
+import { clearAllListFilters } from '../store/listFiltersSlice';
 import { useActionRunner } from './useActionRunner';
 import { useTask } from './useTask';
 
@@ -51,6 +53,7 @@ export function useCsvImport(): CsvImport {
   const [step, setStep] = useState<ImportStep>({ name: 'intro' });
   const [operation, setOperation] = useState<ImportOperation | null>(null);
   const { progress, startTask, cancelTask } = useTask();
+  const dispatch = useDispatch();
   const runAction = useActionRunner();
   const [pickCsv, { isLoading: isPicking }] = usePickCsvMutation();
   const [readCsv] = useReadCsvMutation();
@@ -94,6 +97,7 @@ export function useCsvImport(): CsvImport {
   async function saveRows(file: ParsedFile): Promise<ImportStep> {
     setOperation('importing');
     const summary = await importCsv({ file, task: startTask() }).unwrap();
+    dispatch(clearAllListFilters());
     return { name: 'summary', summary };
   }
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import type { RestoreSummary, StagedBackup } from '../domain/backup/backup';
 import {
   useMergeBackupMutation,
@@ -6,6 +7,7 @@ import {
   useReplaceWithBackupMutation,
   useStageBackupMutation,
 } from '../store/api/backupApi';
+import { clearAllListFilters } from '../store/listFiltersSlice';
 import type { PickedDocument } from '../types/files';
 import { useActionRunner } from './useActionRunner';
 import { useTask } from './useTask';
@@ -30,6 +32,7 @@ interface RestoreFlow {
 export function useRestoreFlow(): RestoreFlow {
   const [state, setState] = useState<RestoreState>({ step: 'intro' });
   const { progress, startTask, cancelTask } = useTask();
+  const dispatch = useDispatch();
   const runAction = useActionRunner();
   const [pickBackup, { isLoading: isPicking }] = usePickBackupMutation();
   const [stageBackup] = useStageBackupMutation();
@@ -59,6 +62,7 @@ export function useRestoreFlow(): RestoreFlow {
     setState({ step: 'restoring' });
     try {
       const summary = await restoreBackup({ backup, task }).unwrap();
+      dispatch(clearAllListFilters());
       setState({ step: 'summary', summary });
     } catch (error) {
       setState(

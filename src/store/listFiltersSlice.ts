@@ -17,10 +17,12 @@ const EMPTY_FILTER: ActiveItemFilter = {
   categoryId: null,
 };
 
-/** The filters are in the store because the editor and notifications also clear them. */
+const INITIAL_STATE = { lent: EMPTY_FILTER, borrowed: EMPTY_FILTER };
+
+/** The filters are in the store because other screens and notifications also clear them. */
 export const listFiltersSlice = createSlice({
   name: 'listFilters',
-  initialState: { lent: EMPTY_FILTER, borrowed: EMPTY_FILTER },
+  initialState: INITIAL_STATE,
   reducers: {
     changeListFilter(state, { payload }: PayloadAction<FilterChange>) {
       Object.assign(state[payload.direction], payload.changes);
@@ -28,7 +30,9 @@ export const listFiltersSlice = createSlice({
     clearListFilter(state, { payload: direction }: PayloadAction<Direction>) {
       state[direction] = EMPTY_FILTER;
     },
+    clearAllListFilters: () => INITIAL_STATE,
   },
 });
 
-export const { changeListFilter, clearListFilter } = listFiltersSlice.actions;
+export const { changeListFilter, clearListFilter, clearAllListFilters } =
+  listFiltersSlice.actions;

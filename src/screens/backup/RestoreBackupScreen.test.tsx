@@ -3,11 +3,13 @@ import { BACKUP_PHOTO_BASE64, buildBackupText } from '../../../test/backups';
 import { addItem, buildPickedPhoto } from '../../../test/builders';
 import {
   advanceTime,
+  enterText,
   launchApp,
   openTab,
   pressButton,
   renderApp,
 } from '../../../test/renderApp';
+import { listRowTitles } from '../../../test/screenActions';
 import { listPhotoFiles, readStoredData } from '../../../test/storedData';
 import {
   createTestDependencies,
@@ -172,4 +174,19 @@ test('deletes the staged photos when the user chooses another file', async () =>
   await pressButton('Choose another file');
 
   expect(await listPhotoFiles(dependencies)).toEqual([]);
+});
+
+test('clears a search that would hide the restored items', async () => {
+  const dependencies = await createPhoneWithDrill();
+  dependencies.documentPicker.selectDocument('backup.json', BACKUP_TEXT);
+  await renderApp(dependencies);
+  await enterText('Search things, people, notes', 'drill');
+  await openTab('Settings');
+  await pressButton('Restore backup');
+  await pressButton('Choose a file');
+
+  await pressButton('Merge');
+  await pressButton('Done');
+
+  expect(listRowTitles().sort()).toEqual(['Drill', 'Ladder']);
 });

@@ -3,12 +3,14 @@ import { addItems } from '../../../test/builders';
 import { listStoredItems } from '../../../test/csvFiles';
 import {
   advanceTime,
+  enterText,
   openTab,
   pressButton,
   renderApp,
   selectOption,
   toggleSwitch,
 } from '../../../test/renderApp';
+import { listRowTitles } from '../../../test/screenActions';
 import {
   createTestDependencies,
   type TestDependencies,
@@ -231,4 +233,20 @@ test('keeps the preview after a failed write', async () => {
   expect(
     screen.getByRole('button', { name: 'Import 2 items' }),
   ).toBeOnTheScreen();
+});
+
+test('clears a search that would hide the imported items', async () => {
+  await addItems(dependencies, 1, () => ({ title: 'Drill' }));
+  dependencies.documentPicker.selectDocument('loans.csv', TWO_ITEMS);
+  await renderApp(dependencies);
+  await enterText('Search things, people, notes', 'drill');
+  await openTab('Settings');
+  await pressButton('Import CSV');
+  await pressButton('Choose a file');
+
+  await pressButton('Import 2 items');
+  await pressButton('Done');
+  await openTab('Lent');
+
+  expect(listRowTitles().sort()).toEqual(['Drill', 'Saw', 'Tent']);
 });

@@ -14,7 +14,7 @@ const TEXT_COLORS_BY_FILL: [ColorName, ColorName[]][] = [
   ['primaryContainer', ['text', 'secondaryText']],
   ['errorContainer', ['text', 'secondaryText', 'primary']],
   ['border', ['secondaryText']],
-  ['primary', ['onPrimary']],
+  ['selectedSegment', ['primary']],
   ['summaryCard', ['summaryCardLabel']],
   ['toast', ['onToast']],
 ];

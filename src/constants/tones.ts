@@ -7,6 +7,7 @@ export const TONES = {
   error: { fill: 'errorContainer', content: 'error' },
   errorOnSurface: { fill: 'surface', content: 'error' },
   solidPrimary: { fill: 'summaryCard', content: 'onSummaryCard' },
+  strongPrimary: { fill: 'primary', content: 'onPrimary' },
   solidAccent: { fill: 'accent', content: 'onAccent' },
   solidError: { fill: 'error', content: 'onError' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;

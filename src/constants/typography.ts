@@ -75,3 +75,6 @@ export const ARABIC_TYPE_SCALE = createTypeScale(
 
 /** The largest system text scale that the layouts are built for. */
 export const MAX_FONT_SCALE = 2;
+
+/** Above this text scale, columns are stacked and screen titles stop growing. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;

@@ -6,6 +6,7 @@ import {
   useSaveCategoryMutation,
 } from '../store/api/categoriesApi';
 import { useActionRunner } from './useActionRunner';
+import { useDependencies } from './useDependencies';
 import { useDialog } from './useDialog';
 import { useFormatter } from './useFormatter';
 import { useToast } from './useToast';
@@ -25,6 +26,7 @@ export function useCategoryActions({
   onDuplicateName,
 }: Handlers): CategoryActions {
   const { t } = useFormatter();
+  const { systemUi } = useDependencies();
   const showDialog = useDialog();
   const showToast = useToast();
   const runAction = useActionRunner();
@@ -35,6 +37,7 @@ export function useCategoryActions({
     return runAction(async () => {
       const { error } = await saveCategory(draft);
       if (error === undefined) {
+        systemUi.playSuccessHaptic();
         showToast({ text: t('common:saved', { name: draft.name }) });
         onDone();
       } else if (toFailure(error).code === 'duplicateCategoryName') {

@@ -4,6 +4,7 @@ import {
   useSavePersonMutation,
 } from '../store/api/peopleApi';
 import { useActionRunner } from './useActionRunner';
+import { useDependencies } from './useDependencies';
 import { useFormatter } from './useFormatter';
 import { useToast } from './useToast';
 
@@ -14,12 +15,14 @@ interface PersonActions {
 
 export function usePersonActions(onSaved: () => void): PersonActions {
   const { t } = useFormatter();
+  const { systemUi } = useDependencies();
   const showToast = useToast();
   const runAction = useActionRunner();
   const [savePerson] = useSavePersonMutation();
   const [addContact] = useAddContactMutation();
 
   function handleSaved({ name }: Person): void {
+    systemUi.playSuccessHaptic();
     showToast({ text: t('common:saved', { name }) });
     onSaved();
   }

@@ -10,6 +10,7 @@ import { useFormatter } from '../hooks/useFormatter';
 import { useItemEditorLauncher } from '../hooks/useItemEditorLauncher';
 import { useTheme } from '../hooks/useTheme';
 import type { TabRoutes } from '../types/navigation';
+import { TabBarFade } from './TabBarFade';
 import { TabButton } from './TabButton';
 
 const ADD_BUTTON_SIZE = 62;
@@ -40,38 +41,41 @@ export function FloatingTabBar({
     return null;
   }
   return (
-    <View role="tablist" style={[styles.container, { bottom: edgeOffset }]}>
-      <View
-        style={[
-          styles.surface,
-          {
-            backgroundColor: colors.surface,
-            borderColor: colors.border,
-            boxShadow: `0 4px 16px ${colors.shadow}`,
-          },
-        ]}
-      />
-      <View style={styles.half}>
-        {renderTab('lent')}
-        {renderTab('borrowed')}
+    <>
+      <TabBarFade />
+      <View role="tablist" style={[styles.container, { bottom: edgeOffset }]}>
+        <View
+          style={[
+            styles.surface,
+            {
+              backgroundColor: colors.surface,
+              borderColor: colors.border,
+              boxShadow: `0 4px 16px ${colors.shadow}`,
+            },
+          ]}
+        />
+        <View style={styles.half}>
+          {renderTab('lent')}
+          {renderTab('borrowed')}
+        </View>
+        <Touchable
+          aria-label={t('common:addItem')}
+          onPress={() =>
+            addItem(selectedTabName === 'borrowed' ? 'borrowed' : 'lent')
+          }
+          style={[
+            styles.addButton,
+            { backgroundColor: colors.accent, borderColor: colors.background },
+          ]}
+        >
+          <Icon name="plus" color="onAccent" size={28} />
+        </Touchable>
+        <View style={styles.half}>
+          {renderTab('people')}
+          {renderTab('settings')}
+        </View>
       </View>
-      <Touchable
-        aria-label={t('common:addItem')}
-        onPress={() =>
-          addItem(selectedTabName === 'borrowed' ? 'borrowed' : 'lent')
-        }
-        style={[
-          styles.addButton,
-          { backgroundColor: colors.accent, borderColor: colors.background },
-        ]}
-      >
-        <Icon name="plus" color="onAccent" size={28} />
-      </Touchable>
-      <View style={styles.half}>
-        {renderTab('people')}
-        {renderTab('settings')}
-      </View>
-    </View>
+    </>
   );
 }
 

@@ -16,7 +16,8 @@ import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { ChoiceGrid } from '../common/ChoiceGrid';
-import { Field } from '../common/Field';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
 import { TextField } from '../common/TextField';
 
 interface Props {
@@ -28,6 +29,7 @@ interface Props {
 export function CategoryForm({ category, onDone }: Props): ReactElement {
   const { t } = useFormatter();
   const [categoryId] = useState(() => category?.id ?? generateUuid());
+  const [showsIcons, setShowsIcons] = useState(false);
   const { control, formState, handleSubmit, setError } = useForm<CategoryDraft>(
     {
       resolver: zodResolver(categoryDraftSchema),
@@ -53,6 +55,16 @@ export function CategoryForm({ category, onDone }: Props): ReactElement {
     );
   }
 
+  function toggleIcons(): void {
+    Keyboard.dismiss();
+    setShowsIcons(!showsIcons);
+  }
+
+  function selectIcon(icon: CategoryDraft['icon']): void {
+    iconField.onChange(icon);
+    setShowsIcons(false);
+  }
+
   function submitForm(): void {
     // An invalid name is focused next, and scrolls into view only if it was blurred.
     Keyboard.dismiss();
@@ -68,7 +80,16 @@ export function CategoryForm({ category, onDone }: Props): ReactElement {
         maxLength={MAX_CATEGORY_NAME_LENGTH}
         enterKeyHint="done"
       />
-      <Field label={t('categories:icon')}>
+      <ListGroup>
+        <ListRow
+          icon={iconField.value}
+          label={t('categories:icon')}
+          value={t(`categories:icons.${iconField.value}`)}
+          aria-expanded={showsIcons}
+          onPress={toggleIcons}
+        />
+      </ListGroup>
+      {showsIcons && (
         <ChoiceGrid
           layout="icon"
           choices={CATEGORY_ICON_NAMES.map(icon => ({
@@ -77,9 +98,9 @@ export function CategoryForm({ category, onDone }: Props): ReactElement {
             label: t(`categories:icons.${icon}`),
           }))}
           selectedValue={iconField.value}
-          onSelect={iconField.onChange}
+          onSelect={selectIcon}
         />
-      </Field>
+      )}
       <ButtonRow>
         {category && (
           <Button

@@ -12,19 +12,25 @@ const SIZES = {
 } as const;
 
 interface Props {
+  personId: string;
   name: string;
   size?: keyof typeof SIZES;
 }
 
-function selectColor(name: string): string | undefined {
-  const checksum = [...name].reduce(
-    (sum, character, index) => sum + character.charCodeAt(0) * (index + 1),
+/** Depends on the id, so that a renamed person keeps their colour. */
+function selectColor(personId: string): string | undefined {
+  const checksum = [...personId].reduce(
+    (sum, character) => sum + character.charCodeAt(0),
     0,
   );
   return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
 }
 
-export function Avatar({ name, size = 'small' }: Props): ReactElement {
+export function Avatar({
+  personId,
+  name,
+  size = 'small',
+}: Props): ReactElement {
   const { diameter, variant } = SIZES[size];
   const [initial] = name.toUpperCase();
   return (
@@ -35,7 +41,7 @@ export function Avatar({ name, size = 'small' }: Props): ReactElement {
         {
           width: diameter,
           height: diameter,
-          backgroundColor: selectColor(name),
+          backgroundColor: selectColor(personId),
         },
       ]}
     >

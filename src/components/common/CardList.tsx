@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '../../constants/layout';
 import { useBottomSpacing } from '../../hooks/useBottomSpacing';
 
@@ -12,7 +13,7 @@ function renderSeparator(): ReactElement {
   return <View style={styles.separator} />;
 }
 
-/** A virtualized list of cards whose last row scrolls clear of the tab bar and toasts. */
+/** A virtualized list of cards whose last row scrolls clear of the tab bar and the keyboard. */
 export function CardList<Row extends { id: string }>(
   props: FlashListProps<Row>,
 ): ReactElement {
@@ -21,6 +22,7 @@ export function CardList<Row extends { id: string }>(
     <FlashList
       keyExtractor={getRowKey}
       ItemSeparatorComponent={renderSeparator}
+      renderScrollComponent={KeyboardAwareScrollView}
       keyboardShouldPersistTaps="handled"
       // With the default, a row that is added at the top stays off screen.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -19,7 +19,7 @@ interface Props<Value> {
   onSelect: (value: Value) => void;
 }
 
-export function ChoiceGrid<Value extends string>({
+export function ChoiceGrid<Value extends string | null>({
   layout,
   choices,
   selectedValue,
@@ -43,7 +43,7 @@ export function ChoiceGrid<Value extends string>({
           : { backgroundColor: colors.surface, borderColor: colors.border };
         return (
           <Touchable
-            key={value}
+            key={String(value)}
             role="radio"
             aria-label={label}
             aria-checked={isSelected}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/layout';
 import type { Tone } from '../../constants/tones';
 import { useTheme } from '../../hooks/useTheme';
 import type { IconName } from '../icons/Icon';
@@ -16,27 +17,31 @@ export function Illustration({
   sideIcons,
   tone = 'solidPrimary',
 }: Props): ReactElement {
-  const { direction } = useTheme();
+  const { colors, direction } = useTheme();
+  const mainTile = <IconTile icon={icon} tone={tone} size="huge" />;
+
+  if (sideIcons === undefined) {
+    return (
+      <View style={[styles.frame, { backgroundColor: colors.surface }]}>
+        {mainTile}
+      </View>
+    );
+  }
   return (
     <View style={[styles.row, direction === 'rtl' && styles.unmirrored]}>
-      {sideIcons && (
-        <View style={styles.firstSide}>
-          <IconTile icon={sideIcons[0]} tone="accent" size="large" />
-        </View>
-      )}
-      <View style={styles.center}>
-        <IconTile icon={icon} tone={tone} size="huge" />
+      <View style={styles.firstSide}>
+        <IconTile icon={sideIcons[0]} tone="accent" size="large" />
       </View>
-      {sideIcons && (
-        <View style={styles.secondSide}>
-          <IconTile icon={sideIcons[1]} size="large" />
-        </View>
-      )}
+      <View style={styles.center}>{mainTile}</View>
+      <View style={styles.secondSide}>
+        <IconTile icon={sideIcons[1]} size="large" />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', padding: SPACING.sm, borderRadius: 34 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   unmirrored: { flexDirection: 'row-reverse' },
   center: { zIndex: 1, marginHorizontal: -6 },

@@ -23,6 +23,7 @@ interface Props extends Omit<InputProps, 'onFocus' | 'onBlur'> {
   trailing?: ReactNode;
   /** The border colour without focus. 'error' stays while focused too. */
   borderColor?: ColorName;
+  fillColor?: ColorName;
   /** Defaults to the direction of the interface. */
   textDirection?: 'ltr' | 'rtl';
 }
@@ -31,6 +32,7 @@ export function InputBox({
   leading,
   trailing,
   borderColor = 'inputBorder',
+  fillColor = 'surface',
   textDirection,
   style,
   ...inputProps
@@ -50,7 +52,7 @@ export function InputBox({
       style={[
         styles.box,
         {
-          backgroundColor: colors.surface,
+          backgroundColor: colors[fillColor],
           borderColor: colors[currentBorderColor],
         },
       ]}
@@ -98,6 +100,6 @@ const styles = StyleSheet.create({
   },
   multiline: { minHeight: 92, textAlignVertical: 'top' },
   // Unlike Text, TextInput does not take its alignment from the layout direction.
-  ltr: { textAlign: 'left' },
-  rtl: { textAlign: 'right' },
+  ltr: { textAlign: 'left', writingDirection: 'ltr' },
+  rtl: { textAlign: 'right', writingDirection: 'rtl' },
 });

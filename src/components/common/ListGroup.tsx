@@ -23,7 +23,12 @@ export function ListGroup({ title, children }: Props): ReactElement {
   return (
     <View style={styles.group}>
       {title !== undefined && (
-        <AppText role="heading" variant="label" color="secondaryText">
+        <AppText
+          role="heading"
+          variant="label"
+          color="secondaryText"
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}
@@ -45,6 +50,7 @@ export function ListGroup({ title, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
+  title: { marginTop: SPACING.xs, marginStart: SPACING.xs },
   card: { gap: 0, paddingVertical: 0, paddingHorizontal: 14 },
   divider: { height: 1 },
 });

@@ -37,7 +37,7 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} /> : leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={styles.labels}>
           <AppText variant="rowLabel">{label}</AppText>
           {description !== undefined && (
             <AppText variant="secondary" color="secondaryText">
@@ -49,7 +49,7 @@ export function ListRow({
           <AppText
             variant="secondary"
             color="secondaryText"
-            style={styles.text}
+            style={styles.value}
           >
             {value}
           </AppText>
@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  text: { maxWidth: '100%' },
+  labels: { maxWidth: '100%', paddingVertical: 2 },
+  value: { maxWidth: '100%' },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
 import type { IconName } from '../icons/Icon';
 import { Button } from './Button';
 import { ProgressBar } from './ProgressBar';
@@ -22,10 +23,14 @@ export function ProgressState({
   ...stateProps
 }: Props): ReactElement {
   const { t } = useFormatter();
+  const { colors } = useTheme();
   return (
     <StateView {...stateProps}>
-      <View style={styles.bar}>
-        <ProgressBar label={stateProps.title} fraction={fraction} />
+      <View style={styles.progress}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <View style={styles.bar}>
+          <ProgressBar label={stateProps.title} fraction={fraction} />
+        </View>
       </View>
       <Button
         variant="outlined"
@@ -37,5 +42,11 @@ export function ProgressState({
 }
 
 const styles = StyleSheet.create({
-  bar: { marginBottom: SPACING.gutter },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.gutter,
+  },
+  bar: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -31,7 +32,12 @@ export function ScreenHeader({
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="header" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="header"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

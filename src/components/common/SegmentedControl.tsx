@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_HEIGHT, RADIUS, SPACING } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -17,6 +18,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const { colors } = useTheme();
+  // Equal widths would break the longer label of a large text size.
+  const flexBasis = useHasLargeText() ? 'auto' : 0;
   return (
     <View
       role="radiogroup"
@@ -30,12 +33,12 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, { flexBasis }]}
           >
             <View
               style={[
                 styles.segment,
-                isSelected && { backgroundColor: colors.surface },
+                isSelected && { backgroundColor: colors.selectedSegment },
               ]}
             >
               <AppText
@@ -55,7 +58,12 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.round },
-  target: { flex: 1, minHeight: MIN_HEIGHT.touchTarget, padding: SPACING.xs },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_HEIGHT.touchTarget,
+    padding: SPACING.xs,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

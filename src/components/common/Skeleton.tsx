@@ -32,6 +32,7 @@ export function Skeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   list: {
+    flex: 1,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.xs,

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -78,15 +78,8 @@ export function SwipeRow({
             labelWidth={MAX_DISTANCE}
           />
         )}
-        <Animated.View style={[rowStyle, isSwiping && styles.swiping]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={rowStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  // Releasing a swipe must not count as a press on the row.
-  swiping: { pointerEvents: 'box-only' },
-});

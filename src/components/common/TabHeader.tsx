@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_HEIGHT, SPACING } from '../../constants/layout';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { AppText } from './AppText';
 
 interface Props {
@@ -12,7 +13,11 @@ interface Props {
 export function TabHeader({ title, children }: Props): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {title}
       </AppText>
       {children}

@@ -60,16 +60,15 @@ export function ExportResult({
       <ActionBar>
         <ButtonRow>
           <Button
-            variant="outlined"
-            label={t('common:done')}
-            onPress={navigation.goBack}
-          />
-          <Button
+            variant={wasShared ? 'outlined' : 'filled'}
             icon="share-2"
             label={t(wasShared ? 'csv:export.shareAgain' : 'csv:export.share')}
             isBusy={isSharing}
             onPress={onShare}
           />
+          {wasShared && (
+            <Button label={t('common:done')} onPress={navigation.goBack} />
+          )}
         </ButtonRow>
       </ActionBar>
     </>

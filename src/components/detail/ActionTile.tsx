@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { IconTile } from '../common/IconTile';
 import { Touchable } from '../common/Touchable';
-import type { IconName } from '../icons/Icon';
+import { Icon, type IconName } from '../icons/Icon';
 import { ProBadge } from '../pro/ProBadge';
 
 interface Props {
@@ -22,24 +21,31 @@ export function ActionTile({
   onPress,
 }: Props): ReactElement {
   return (
-    <Touchable onPress={() => onPress()}>
+    <Touchable onPress={() => onPress()} style={styles.target}>
       <Card style={styles.card}>
-        <IconTile icon={icon} />
-        <AppText variant="label" style={styles.label}>
+        <AppText variant="caption" isCentered>
           {label}
         </AppText>
-        {needsPro && <ProBadge />}
+        <View style={styles.icons}>
+          <Icon name={icon} color="primary" />
+          {needsPro && <ProBadge />}
+        </View>
       </Card>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  target: { flexGrow: 1 },
+  // Reversed, so that a screen reader announces the label before the badge.
   card: {
-    flexDirection: 'row',
+    flexGrow: 1,
+    flexDirection: 'column-reverse',
     alignItems: 'center',
-    gap: SPACING.sm,
-    padding: 10,
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 10,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
+  icons: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -5,7 +5,7 @@ import { isItemActive, type Item } from '../../domain/item';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ItemActions } from '../../hooks/useItemActions';
 import { useProGate } from '../../hooks/useProGate';
-import { ButtonRow } from '../common/ButtonRow';
+import { EqualColumns } from '../common/EqualColumns';
 import { Sheet } from '../common/Sheet';
 import { ActionTile } from './ActionTile';
 import { MoreTimeOptions } from './MoreTimeOptions';
@@ -47,7 +47,7 @@ export function ItemActionTiles({ item, actions }: Props): ReactElement {
 
   return (
     <>
-      <ButtonRow>
+      <EqualColumns>
         {isActive && figure !== null && (
           <ActionTile
             icon={item.currency === null ? 'package' : 'coins'}
@@ -68,7 +68,7 @@ export function ItemActionTiles({ item, actions }: Props): ReactElement {
           label={t('items:actions.shareImage')}
           onPress={openImagePreview}
         />
-      </ButtonRow>
+      </EqualColumns>
       {openSheet === 'moreTime' && (
         <Sheet title={moreTimeLabel} onClose={closeSheet}>
           <MoreTimeOptions item={item} onSelect={selectDueDate} />

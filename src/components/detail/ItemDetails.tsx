@@ -19,10 +19,10 @@ export function ItemDetails({ item }: Props): ReactElement {
     <>
       <ScrollContent>
         <ItemHeading item={item} />
+        <ItemActionTiles item={item} actions={actions} />
         <OutstandingCard item={item} onRemoveEntry={actions.removeEntry} />
         <TimelineCard item={item} />
         <ItemFacts item={item} onChangeReturnDate={actions.moveReturnDate} />
-        <ItemActionTiles item={item} actions={actions} />
       </ScrollContent>
       <ItemActionBar item={item} />
     </>

@@ -34,7 +34,7 @@ export function ItemFacts({ item, onChangeReturnDate }: Props): ReactElement {
   return (
     <ListGroup>
       <ListRow
-        leading={<Avatar name={name} />}
+        leading={<Avatar personId={personId} name={name} />}
         label={
           isActive
             ? t(`items:detail.holder.${direction}`, { name })

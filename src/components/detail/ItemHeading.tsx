@@ -40,7 +40,9 @@ export function ItemHeading({ item }: Props): ReactElement {
         <AppText color="secondaryText">
           {t('items:detail.subtitle', {
             category: formatCategoryName(item.categoryId, item.categoryName),
-            direction: t(`common:tabs.${item.direction}`),
+            direction: t(`items:withPerson.${item.direction}`, {
+              name: item.personName,
+            }),
           })}
         </AppText>
       </View>

@@ -7,7 +7,11 @@ import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
 import { CurrencyOptions } from './CurrencyOptions';
 
-export function AmountField(): ReactElement {
+interface Props {
+  autoFocus: boolean;
+}
+
+export function AmountField({ autoFocus }: Props): ReactElement {
   const { t } = useFormatter();
   const { control } = useFormContext<ItemDraft>();
   const { value: currency, onChange } = useController({
@@ -30,6 +34,7 @@ export function AmountField(): ReactElement {
         label={t('editor:amount')}
         placeholder={t('common:optional')}
         inputMode="decimal"
+        autoFocus={autoFocus}
         trailing={
           <Chip
             variant="link"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -9,7 +9,6 @@ import type { ItemDraft } from '../../domain/itemDraft';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { TextField } from '../common/TextField';
-import { AmountField } from './AmountField';
 import { CategoryField } from './CategoryField';
 import { DueDateField } from './DueDateField';
 import { PersonField } from './PersonField';
@@ -23,11 +22,14 @@ interface Props {
   isNewItem: boolean;
   /** The height of the bar that sits on the keyboard. */
   actionBarHeight: number;
+  /** Follows the last field. */
+  children: ReactNode;
 }
 
 export function ItemFields({
   isNewItem,
   actionBarHeight,
+  children,
 }: Props): ReactElement {
   const { t } = useFormatter();
   const { control } = useFormContext<ItemDraft>();
@@ -56,7 +58,6 @@ export function ItemFields({
       <PersonField />
       <DueDateField />
       <CategoryField />
-      {isMoney && <AmountField />}
       <ScheduleGroup />
       {!isMoney && (
         <TextField
@@ -75,6 +76,7 @@ export function ItemFields({
         placeholder={t('common:optional')}
         maxLength={MAX_NOTE_LENGTH}
       />
+      {children}
     </KeyboardAwareScrollView>
   );
 }

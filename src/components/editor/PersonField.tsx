@@ -27,7 +27,6 @@ export function PersonField(): ReactElement {
     onPick: selectContact,
     onTypeInstead: () => setFocus('person.name'),
   });
-  const isIdentified = person.personId !== null || person.contact !== null;
 
   function selectPerson(reference: PersonReference): void {
     setValue('person', reference, { shouldDirty: true });
@@ -56,7 +55,11 @@ export function PersonField(): ReactElement {
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={handleTyping}
-        leading={isIdentified && <Avatar name={person.name} size="tiny" />}
+        leading={
+          person.personId !== null && (
+            <Avatar personId={person.personId} name={person.name} size="tiny" />
+          )
+        }
         trailing={
           <IconButton
             icon="contact"

@@ -8,6 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { ListFilters } from '../../hooks/useListFilters';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
+import { ChoiceGrid } from '../common/ChoiceGrid';
 import { OptionSheet } from '../common/OptionSheet';
 import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
@@ -35,6 +36,11 @@ export function FilterBar({ direction, filters }: Props): ReactElement {
 
   function selectPerson(personId: string | null): void {
     changeFilter({ personId });
+    closeSheet();
+  }
+
+  function selectCategory(categoryId: string | null): void {
+    changeFilter({ categoryId });
     closeSheet();
   }
 
@@ -83,24 +89,25 @@ export function FilterBar({ direction, filters }: Props): ReactElement {
         </Sheet>
       )}
       {openSheet === 'category' && (
-        <OptionSheet
-          title={t('items:filter.category')}
-          options={[
-            {
-              value: null,
-              label: t('items:filter.allCategories'),
-              icon: 'shapes',
-            },
-            ...categories.map(({ id, name, icon }) => ({
-              value: id,
-              label: name,
-              icon,
-            })),
-          ]}
-          selectedValue={filter.categoryId}
-          onSelect={categoryId => changeFilter({ categoryId })}
-          onClose={closeSheet}
-        />
+        <Sheet title={t('items:filter.category')} onClose={closeSheet}>
+          <ChoiceGrid
+            layout="labeled"
+            choices={[
+              {
+                value: null,
+                label: t('items:filter.allCategories'),
+                icon: 'shapes',
+              },
+              ...categories.map(({ id, name, icon }) => ({
+                value: id,
+                label: name,
+                icon,
+              })),
+            ]}
+            selectedValue={filter.categoryId}
+            onSelect={selectCategory}
+          />
+        </Sheet>
       )}
       {openSheet === 'sort' && (
         <OptionSheet

@@ -47,7 +47,7 @@ export function PersonFilterOptions({
         {people.slice(0, MAX_LISTED_COUNT).map(person => (
           <OptionRow
             key={person.id}
-            leading={<Avatar name={person.name} />}
+            leading={<Avatar personId={person.id} name={person.name} />}
             label={person.name}
             isSelected={person.id === selectedPersonId}
             onPress={() => onSelect(person.id)}

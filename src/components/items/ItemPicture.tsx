@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import type { LabeledItem } from '../../domain/item';
 import { useTheme } from '../../hooks/useTheme';
-import { Icon } from '../icons/Icon';
+import { IconTile } from '../common/IconTile';
+import { Rings } from '../common/Rings';
 import { StoredPhoto } from './StoredPhoto';
 
 interface Props {
@@ -23,7 +24,8 @@ export function ItemPicture({ item, onPhotoLoadEnd }: Props): ReactElement {
         { backgroundColor: colors.primaryContainer },
       ]}
     >
-      <Icon name={categoryIcon} color="primary" size={56} />
+      <Rings color="primary" centerX="50%" centerY="50%" />
+      <IconTile icon={categoryIcon} tone="strongPrimary" size="large" />
       {photoPath !== null && (
         <StoredPhoto
           photoPath={photoPath}

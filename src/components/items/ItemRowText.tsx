@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { isItemOverdue, type LabeledItem } from '../../domain/item';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatDaysOut, formatEndDate } from '../../i18n/itemRowText';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -17,13 +18,14 @@ interface Props {
 export function ItemRowText({ item, subtitle }: Props): ReactElement {
   const formatter = useFormatter();
   const { t, today, formatFigure } = formatter;
+  const layout = useHasLargeText() ? stackedLayout : columnLayout;
   const isOverdue = isItemOverdue(item, today);
   const figure = formatFigure(item);
   const endDate = formatEndDate(formatter, item);
 
   return (
-    <View style={styles.columns}>
-      <View style={styles.mainColumn}>
+    <View style={layout.container}>
+      <View style={layout.main}>
         <AppText variant="strong" numberOfLines={2}>
           {item.title}
         </AppText>
@@ -47,7 +49,7 @@ export function ItemRowText({ item, subtitle }: Props): ReactElement {
           {isOverdue && <Badge tone="solidError" label={t('items:overdue')} />}
         </View>
       </View>
-      <View style={styles.dateColumn}>
+      <View style={layout.dates}>
         <NumericText color={isOverdue ? 'error' : 'text'}>
           {formatDaysOut(formatter, item)}
         </NumericText>
@@ -64,16 +66,29 @@ export function ItemRowText({ item, subtitle }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  // With large text, the date column wraps below the title.
-  columns: {
+const columnLayout = StyleSheet.create({
+  container: {
     flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  main: { flex: 1, gap: 2 },
+  dates: { maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
+});
+
+const stackedLayout = StyleSheet.create({
+  container: { flex: 1, gap: 2 },
+  main: { gap: 2 },
+  dates: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
   },
-  mainColumn: { flexGrow: 1, flexBasis: '45%', gap: 2 },
+});
+
+const styles = StyleSheet.create({
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -88,10 +103,4 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   subtitleText: { flexShrink: 1 },
-  dateColumn: {
-    maxWidth: '100%',
-    alignItems: 'flex-end',
-    gap: 2,
-    marginStart: 'auto',
-  },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/layout';
+import { RADIUS, SPACING } from '../../constants/layout';
 import type { PersonOverview } from '../../domain/person';
 import {
   buildPersonListRows,
@@ -9,7 +9,10 @@ import {
 import { useFormatter } from '../../hooks/useFormatter';
 import { useItemList } from '../../hooks/useItemList';
 import { usePersonItemActions } from '../../hooks/usePersonItemActions';
+import { useTheme } from '../../hooks/useTheme';
+import { ActionBar } from '../common/ActionBar';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
 import { QueryContent } from '../common/QueryContent';
 import { ActiveItemRow } from '../items/ActiveItemRow';
@@ -23,6 +26,7 @@ interface Props {
 
 export function PersonDetails({ person }: Props): ReactElement {
   const { t, formatCategoryName } = useFormatter();
+  const { colors } = useTheme();
   const list = useItemList({ list: 'person', personId: person.id });
   const {
     requestedItems,
@@ -41,9 +45,16 @@ export function PersonDetails({ person }: Props): ReactElement {
               {t(`people:sections.${row.id}`)}
             </AppText>
             {row.isEmpty && (
-              <AppText color="secondaryText">
-                {t(`people:emptySection.${row.id}`, { name: person.name })}
-              </AppText>
+              <View
+                style={[
+                  styles.emptySection,
+                  { borderColor: colors.inputBorder },
+                ]}
+              >
+                <AppText color="secondaryText" isCentered>
+                  {t(`people:emptySection.${row.id}`, { name: person.name })}
+                </AppText>
+              </View>
             )}
           </View>
         );
@@ -81,13 +92,22 @@ export function PersonDetails({ person }: Props): ReactElement {
             ListHeaderComponent={
               <PersonHeader
                 person={person}
-                onAskForAll={askForAll}
+
                 onReturnAll={returnAll}
               />
             }
           />
         )}
       </QueryContent>
+      {person.lentCount > 0 && (
+        <ActionBar>
+          <Button
+            icon="message-circle"
+            label={t('people:askForAll')}
+            onPress={askForAll}
+          />
+        </ActionBar>
+      )}
       <AskBackSheet
         items={requestedItems}
         onClose={() => setRequestedItems([])}
@@ -98,4 +118,10 @@ export function PersonDetails({ person }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: 2 },
+  emptySection: {
+    padding: SPACING.gutter,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
 });

@@ -56,7 +56,8 @@ export function PersonForm({ person, onSaved }: Props): ReactElement {
 
   return (
     <>
-      {person === null && (
+      {/* Typing removes the button, which leaves room for Save above the keyboard. */}
+      {person === null && !formState.isDirty && (
         <Button
           variant="outlined"
           icon="contact"
@@ -68,6 +69,7 @@ export function PersonForm({ person, onSaved }: Props): ReactElement {
         control={control}
         name="name"
         label={t('people:name')}
+        placeholder={t('editor:personPlaceholder')}
         hint={
           namesakes.some(({ id }) => id !== personId)
             ? t('people:namesakeHint')
@@ -76,6 +78,9 @@ export function PersonForm({ person, onSaved }: Props): ReactElement {
         maxLength={MAX_PERSON_NAME_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('phone')}
       />
       <TextField
         control={control}
@@ -85,6 +90,7 @@ export function PersonForm({ person, onSaved }: Props): ReactElement {
         placeholder={t('common:optional')}
         maxLength={MAX_PHONE_LENGTH}
         inputMode="tel"
+        textDirection="ltr"
       />
       <Button
         label={t('common:save')}

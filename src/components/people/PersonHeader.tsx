@@ -1,30 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DIRECTIONS } from '../../domain/item';
 import type { PersonOverview } from '../../domain/person';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useItemEditorLauncher } from '../../hooks/useItemEditorLauncher';
-import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
+import { useProGate } from '../../hooks/useProGate';
 import { Card } from '../common/Card';
+import { EqualColumns } from '../common/EqualColumns';
 import { ActionTile } from '../detail/ActionTile';
 import { MoneyTotals } from '../items/MoneyTotals';
 import { PersonIdentity } from './PersonIdentity';
 
 interface Props {
   person: PersonOverview;
-  onAskForAll: () => void;
   onReturnAll: () => void;
 }
 
-export function PersonHeader({
-  person,
-  onAskForAll,
-  onReturnAll,
-}: Props): ReactElement {
+export function PersonHeader({ person, onReturnAll }: Props): ReactElement {
   const { t } = useFormatter();
+  const navigation = useNavigation();
+  const requestPro = useProGate();
   const { addItemForPerson } = useItemEditorLauncher();
   const { lentCount, borrowedCount, totals } = person;
   const hasAmounts = totals.lent.length + totals.borrowed.length > 0;
+
+  async function openImagePreview(): Promise<void> {
+    if (await requestPro('imageExport')) {
+      navigation.navigate('SharePerson', {
+        personId: person.id,
+        name: person.name,
+      });
+    }
+  }
 
   return (
     <>
@@ -40,7 +47,7 @@ export function PersonHeader({
           ))}
         </Card>
       )}
-      <ButtonRow>
+      <EqualColumns>
         <ActionTile
           icon="plus"
           label={t('common:addItem')}
@@ -53,14 +60,13 @@ export function PersonHeader({
             onPress={onReturnAll}
           />
         )}
-      </ButtonRow>
-      {lentCount > 0 && (
-        <Button
-          icon="message-circle"
-          label={t('people:askForAll')}
-          onPress={onAskForAll}
+        <ActionTile
+          needsPro
+          icon="share-2"
+          label={t('people:shareList')}
+          onPress={openImagePreview}
         />
-      )}
+      </EqualColumns>
     </>
   );
 }

@@ -14,11 +14,11 @@ interface Props {
 }
 
 export function PersonIdentity({
-  person: { name, phone },
+  person: { id, name, phone },
 }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <Avatar name={name} size="large" />
+      <Avatar personId={id} name={name} size="large" />
       <View style={styles.text}>
         <AppText
           role="heading"

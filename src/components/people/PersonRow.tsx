@@ -36,7 +36,7 @@ function PersonSummaryRow({ person }: Props): ReactElement {
       onPress={() => navigation.navigate('PersonDetail', { personId: id })}
     >
       <Card style={styles.card}>
-        <Avatar name={name} size="medium" />
+        <Avatar personId={id} name={name} size="medium" />
         <View style={styles.body}>
           <SpreadRow>
             <View style={styles.text}>

@@ -48,7 +48,12 @@ export function ProOffer({ lockedFeature }: Props): ReactElement {
         {BENEFITS.map(({ feature, icon }) => (
           <ListRow
             key={feature}
-            icon={icon}
+            leading={
+              <IconTile
+                icon={icon}
+                tone={feature === lockedFeature ? 'solidAccent' : 'primary'}
+              />
+            }
             label={t(`pro:benefits.${feature}.title`)}
             description={t(`pro:benefits.${feature}.description`)}
           />
@@ -59,5 +64,10 @@ export function ProOffer({ lockedFeature }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
 });

@@ -88,6 +88,8 @@ export function RequestComposer({
       <TemplateChips template={template} onChange={changeTemplate} />
       <InputBox
         multiline
+        borderColor="border"
+        fillColor="background"
         style={styles.preview}
         aria-label={t('messages:preview')}
         textDirection={getLayoutDirection(template.language)}

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHourFormatter } from '../../hooks/useHourFormatter';
-import { ChipGroup } from '../common/ChipGroup';
 import { ChoiceChip } from '../common/ChoiceChip';
+import { EqualColumns } from '../common/EqualColumns';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 
@@ -42,17 +42,20 @@ export function ReminderTimeRow({
           subtitle={t('settings:reminderTimeHint')}
           onClose={() => setIsOpen(false)}
         >
-          <ChipGroup label={label}>
+          <EqualColumns
+            role="radiogroup"
+            aria-label={label}
+            style={styles.hours}
+          >
             {HOURS.map(hour => (
-              <View key={hour} style={styles.cell}>
-                <ChoiceChip
-                  label={formatHour(hour)}
-                  isSelected={hour === reminderHour}
-                  onPress={() => selectHour(hour)}
-                />
-              </View>
+              <ChoiceChip
+                key={hour}
+                label={formatHour(hour)}
+                isSelected={hour === reminderHour}
+                onPress={() => selectHour(hour)}
+              />
             ))}
-          </ChipGroup>
+          </EqualColumns>
         </Sheet>
       )}
     </>
@@ -60,5 +63,5 @@ export function ReminderTimeRow({
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: '30%' },
+  hours: { rowGap: 0 },
 });

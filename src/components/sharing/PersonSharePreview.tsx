@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout';
 import { DIRECTIONS, type LabeledItem } from '../../domain/item';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
-import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
+import { Illustration } from '../common/Illustration';
 import { SpreadRow } from '../common/SpreadRow';
 import { SharedItemGroup } from './SharedItemGroup';
 import { SharePreview } from './SharePreview';
@@ -38,9 +40,15 @@ export function PersonSharePreview({ name, items }: Props): ReactElement {
             {t('pro:image.personTitle', { name })}
           </AppText>
           {items.length === 0 && (
-            <ListGroup>
-              <ListRow icon="check-check" label={t('pro:image.allSettled')} />
-            </ListGroup>
+            <Card style={styles.settled}>
+              <Illustration
+                icon="check-check"
+                sideIcons={['party-popper', 'gift']}
+              />
+              <AppText variant="section" isCentered>
+                {t('pro:image.allSettled')}
+              </AppText>
+            </Card>
           )}
           {DIRECTIONS.map(direction => (
             <SharedItemGroup
@@ -80,3 +88,7 @@ export function PersonSharePreview({ name, items }: Props): ReactElement {
     </SharePreview>
   );
 }
+
+const styles = StyleSheet.create({
+  settled: { gap: SPACING.gutter, padding: SPACING.xl },
+});

@@ -5,6 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import type { CaptureTarget } from '../../types/images';
 import { AppText } from '../common/AppText';
+import { Rings } from '../common/Rings';
 import { SpreadRow } from '../common/SpreadRow';
 import { AppMark } from '../icons/AppMark';
 
@@ -22,23 +23,27 @@ export function ShareCard({ ref, children }: Props): ReactElement {
       collapsable={false}
       style={[styles.card, { backgroundColor: colors.summaryCard }]}
     >
-      {children}
+      <Rings color="onSummaryCard" centerX="100%" centerY="0%" />
       <SpreadRow>
         <View style={styles.brand}>
-          <AppMark size={28} />
-          <AppText variant="label" color="onSummaryCard">
+          <AppMark size={36} />
+          <AppText variant="section" color="onSummaryCard">
             {t('common:appName')}
           </AppText>
         </View>
-        <AppText variant="secondary" color="summaryCardLabel">
+        <AppText variant="secondary" color="onSummaryCard">
           {t('pro:image.asOf', { date: formatDate(today) })}
         </AppText>
       </SpreadRow>
+      {children}
+      <AppText variant="label" color="onSummaryCard" isCentered>
+        {t('common:welcome.tagline')}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.gutter, padding: SPACING.gutter },
+  card: { gap: SPACING.gutter, padding: 20 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -25,7 +25,7 @@ export function SharedItemGroup({
   }
   return (
     <View style={styles.group}>
-      <AppText variant="label" color="summaryCardLabel">
+      <AppText variant="label" color="onSummaryCard">
         {title}
       </AppText>
       <ListGroup>

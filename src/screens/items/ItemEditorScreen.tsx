@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useDispatch } from 'react-redux';
 import { ActionBar } from '../../components/common/ActionBar';
 import { Button } from '../../components/common/Button';
-import { ButtonRow } from '../../components/common/ButtonRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ItemFields } from '../../components/editor/ItemFields';
@@ -20,6 +19,7 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraftDefaults } from '../../hooks/useDraftDefaults';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useScreenCloser } from '../../hooks/useScreenCloser';
 import { useToast } from '../../hooks/useToast';
 import { useSaveItemMutation } from '../../store/api/itemsApi';
@@ -34,6 +34,7 @@ export function ItemEditorScreen({
   const { t } = useFormatter();
   const { systemUi } = useDependencies();
   const { edgeOffset } = useBottomSpacing();
+  const hasLargeText = useHasLargeText();
   const dispatch = useDispatch();
   const closeScreen = useScreenCloser();
   const showToast = useToast();
@@ -83,6 +84,19 @@ export function ItemEditorScreen({
     form.reset(createFollowingDraft(createDefaults(), savedDraft));
   }
 
+  function renderAddAnotherButton(): ReactElement {
+    return (
+      <View style={styles.addAnother}>
+        <Button
+          variant="plain"
+          label={t('editor:saveAndAddAnother')}
+          isDisabled={isSubmitting}
+          onPress={() => submitForm(startNextItem)}
+        />
+      </View>
+    );
+  }
+
   return (
     <Screen>
       <ScreenHeader
@@ -94,7 +108,9 @@ export function ItemEditorScreen({
           key={draftId}
           isNewItem={isNewItem}
           actionBarHeight={actionBarHeight}
-        />
+        >
+          {isNewItem && hasLargeText && renderAddAnotherButton()}
+        </ItemFields>
       </FormProvider>
       <KeyboardStickyView
         offset={{ opened: edgeOffset - SPACING.md }}
@@ -103,23 +119,25 @@ export function ItemEditorScreen({
         }
       >
         <ActionBar>
-          <ButtonRow>
-            {isNewItem && (
+          <View style={styles.buttons}>
+            {isNewItem && !hasLargeText && renderAddAnotherButton()}
+            <View style={styles.save}>
               <Button
-                variant="plain"
-                label={t('editor:saveAndAddAnother')}
-                isDisabled={isSubmitting}
-                onPress={() => submitForm(startNextItem)}
+                label={t('common:save')}
+                isBusy={isSubmitting}
+                onPress={() => submitForm(closeEditor)}
               />
-            )}
-            <Button
-              label={t('common:save')}
-              isBusy={isSubmitting}
-              onPress={() => submitForm(closeEditor)}
-            />
-          </ButtonRow>
+            </View>
+          </View>
         </ActionBar>
       </KeyboardStickyView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A second row of buttons would leave no room for the form above a keyboard.
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  addAnother: { flexShrink: 1 },
+  save: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -166,3 +166,21 @@ describe('totals', () => {
     expect(screen.queryByText('Owed to you')).toBeNull();
   });
 });
+
+test('focuses the amount when Money is selected', async () => {
+  await renderAppWithItems([]);
+  await pressButton('Add item');
+
+  await selectOption('Money');
+
+  expect(screen.getByLabelText('Amount')).toHaveProp('autoFocus', true);
+});
+
+test('leaves the amount unfocused when a money item is edited', async () => {
+  await renderAppWithItems([CASH]);
+  await openItem('Cash');
+
+  await pressButton('Edit');
+
+  expect(screen.getByLabelText('Amount')).toHaveProp('autoFocus', false);
+});

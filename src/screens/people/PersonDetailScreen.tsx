@@ -11,7 +11,6 @@ import type { PersonOverview } from '../../domain/person';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useDialog } from '../../hooks/useDialog';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useProGate } from '../../hooks/useProGate';
 import { useScreenCloser } from '../../hooks/useScreenCloser';
 import { useToast } from '../../hooks/useToast';
 import {
@@ -21,7 +20,6 @@ import {
 import type { RouteProps } from '../../types/navigation';
 
 export function PersonDetailScreen({
-  navigation,
   route,
 }: RouteProps<'PersonDetail'>): ReactElement {
   const { personId } = route.params;
@@ -30,16 +28,9 @@ export function PersonDetailScreen({
   const showDialog = useDialog();
   const showToast = useToast();
   const runAction = useActionRunner();
-  const requestPro = useProGate();
   const [deletePerson] = useDeletePersonMutation();
   const [isEditing, setIsEditing] = useState(false);
   const personQuery = useGetPersonOverviewQuery(personId);
-
-  async function openImagePreview(name: string): Promise<void> {
-    if (await requestPro('imageExport')) {
-      navigation.navigate('SharePerson', { personId, name });
-    }
-  }
 
   async function confirmAndDelete({
     name,
@@ -76,11 +67,6 @@ export function PersonDetailScreen({
       <ScreenHeader>
         {personQuery.isSuccess && (
           <>
-            <IconButton
-              icon="share-2"
-              label={t('people:shareList')}
-              onPress={() => openImagePreview(personQuery.data.name)}
-            />
             <IconButton
               icon="pencil"
               label={t('common:edit')}

@@ -23,6 +23,7 @@ async function openCategories() {
 async function addCategory(name: string) {
   await pressButton('Add category');
   await enterText('Name', name);
+  await pressButton(/^Icon/);
   await selectOption('Tent');
   await pressButton('Save');
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { ItemSharePreview } from '../../components/sharing/ItemSharePreview';
+import { ItemTicket } from '../../components/sharing/ItemTicket';
+import { SharePreview } from '../../components/sharing/SharePreview';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useGetItemQuery } from '../../store/api/itemsApi';
 import type { RouteProps } from '../../types/navigation';
@@ -16,7 +17,17 @@ export function ShareItemScreen({
     <Screen>
       <ScreenHeader title={t('items:actions.shareImage')} />
       <QueryContent query={itemQuery}>
-        {item => <ItemSharePreview item={item} />}
+        {item => (
+          <SharePreview
+            items={[item]}
+            renderCard={onPhotoLoadEnd => (
+              <ItemTicket
+                item={item}
+                onPhotoLoadEnd={() => onPhotoLoadEnd(item)}
+              />
+            )}
+          />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -90,3 +90,11 @@ describe('person list', () => {
     expect(getButton('Next page')).toBeDisabled();
   });
 });
+
+test('marks the list image as Pro for a free user', async () => {
+  await renderAppWithItems([{ title: 'Drill', personName: 'Sam' }]);
+
+  await openPerson('Sam');
+
+  expect(getButton(/^Share list as image/)).toHaveTextContent(/Pro$/);
+});

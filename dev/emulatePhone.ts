@@ -30,3 +30,28 @@ Object.defineProperties(window.visualViewport, {
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
+
+// A phone cancels a press that turns into a drag, but a browser still reports a click.
+const MAX_PRESS_DISTANCE = 12;
+let pressStartX = 0;
+
+function recordPressStart({ clientX }: PointerEvent): void {
+  pressStartX = clientX;
+}
+
+function suppressClickAfterDrag(event: MouseEvent): void {
+  const isFromPointer = event.detail > 0;
+  if (
+    isFromPointer &&
+    Math.abs(event.clientX - pressStartX) > MAX_PRESS_DISTANCE
+  ) {
+    event.stopPropagation();
+  }
+}
+
+getPageElement('phone').addEventListener('pointerdown', recordPressStart, {
+  capture: true,
+});
+getPageElement('phone').addEventListener('click', suppressClickAfterDrag, {
+  capture: true,
+});

@@ -17,13 +17,11 @@ import {
 import { createPreviewDependencies } from './previewDependencies';
 import { getOptions } from './previewOptions';
 import { addFaultInjection } from './standIns/previewDatabase';
+import { applyTextScale } from './textScale';
 
 function renderApp(dependencies: Dependencies): void {
   const { language, textScale } = getOptions();
-  getPageElement('root').style.setProperty(
-    'text-size-adjust',
-    `${textScale * 100}%`,
-  );
+  applyTextScale(textScale);
   // react-native-web resolves start and end from `dir`, as a phone does from its language.
   const localeProps = { lang: language, dir: getLayoutDirection(language) };
   registerRootComponent(() => (

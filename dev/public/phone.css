@@ -61,16 +61,34 @@ body > [style*='safe-area-inset-top'] {
   display: flex;
   height: 100%;
   isolation: isolate;
+  text-size-adjust: var(--text-scale);
 }
 
-/* A phone has overlay scroll bars and draws no focus ring around a text field. */
+/* Tab labels and avatar initials opt out of text scaling, which react-native-web ignores. */
+#root [role='tab'],
+#root [aria-hidden] > [dir]:only-child {
+  text-size-adjust: 100%;
+}
+
+/* A phone has overlay scroll bars. */
 #root * {
   scrollbar-width: none;
 }
 
+/* Yoga lets text in a row shrink below the width of its longest word. */
+#root [dir] {
+  min-width: 0;
+}
+
+/* A phone draws no focus ring around a text field. */
 #root :is(input, textarea) {
   outline: none;
   text-rendering: inherit;
+}
+
+/* A browser scrolls hidden overflow to a focused input, which displaces an opening sheet. */
+#root [style*='overflow: hidden'] {
+  overflow: clip !important;
 }
 
 #launch-screen:not([hidden]) {

@@ -1,10 +1,12 @@
 import { expect, type Page } from '@playwright/test';
+import { LANGUAGES } from '../src/domain/language';
 import { test } from './fixtures';
 import {
   loadPreview,
   locateApp,
   locatePanel,
   openPreview,
+  SMALL_PHONE_VIEWPORT,
   WIDE_VIEWPORT,
 } from './previewPage';
 
@@ -20,7 +22,7 @@ function getTitleBounds(page: Page) {
 }
 
 test('shows the app alone in a phone-sized window', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
 
   await openPreview(page);
 
@@ -60,6 +62,24 @@ test('starts the screen title at the right edge in Arabic', async ({
 
   expect((await getTitleBounds(page)).right).toBeGreaterThan(360);
 });
+
+for (const language of LANGUAGES) {
+  test(`fits the tab labels on a small phone with language=${language}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+    await openPreview(page, { seed: 'sample', language });
+
+    const clippedWidths = await page
+      .getByRole('tab')
+      .getByText(/./)
+      .evaluateAll(labels =>
+        labels.map(label => label.scrollWidth - label.clientWidth),
+      );
+
+    expect(clippedWidths).toEqual([0, 0, 0, 0]);
+  });
+}
 
 test('names an invalid address parameter', async ({ page }) => {
   await loadPreview(page, { seed: 'huge' });

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 export const PREVIEW_URL = `http://localhost:${process.env.PREVIEW_PORT ?? 8090}`;
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 export const WIDE_VIEWPORT = { width: 1280, height: 920 };
 
 /** Covers the first bundling with an empty Metro cache. */

@@ -1,0 +1,71 @@
+import { pressButton, pressRow, selectOption } from '../appActions';
+import { updatePreviewParameters } from '../previewPage';
+import { test } from './fixtures';
+
+test('amount', async ({ page, openApp, captureScreen }) => {
+  await openApp({ seed: 'sample', pro: '1' });
+  await pressRow(page, 'Concert tickets');
+  await captureScreen('amount');
+  await pressButton(page, 'More time');
+  await captureScreen('more-time-sheet');
+  await pressRow(page, '1 week');
+  await captureScreen('more-time-toast');
+  await pressButton(page, 'Part returned');
+  await captureScreen('part-returned-sheet');
+  await page.getByRole('textbox').fill('90');
+  await pressButton(page, 'Save');
+  await captureScreen('part-returned-error');
+  await page.getByRole('textbox').fill('40');
+  await pressButton(page, 'Save');
+  await captureScreen('returned');
+});
+
+test('photo', async ({ page, openApp, captureScreen }) => {
+  await openApp({ seed: 'sample', notifications: 'denied' });
+  await pressRow(page, 'Cordless drill');
+  await captureScreen('free-tier');
+  await pressButton(page, 'View photo');
+  await captureScreen('photo');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete');
+  await captureScreen('deleted-toast');
+  await updatePreviewParameters(page, { database: 'slow' });
+  await pressRow(page, 'Chess set');
+  await captureScreen('loading');
+});
+
+test('ask back', async ({ page, openApp, captureScreen }) => {
+  await openApp({ seed: 'sample', pro: '1', messengers: 'none' });
+  await pressRow(page, 'Folding chairs');
+  await captureScreen('quantity');
+  await pressButton(page, 'Ask back');
+  await pressButton(page, 'Message language: English');
+  await captureScreen('ask-back-languages');
+  await page.getByRole('textbox').fill('Could you bring the chairs?');
+  await selectOption(page, 'Neutral');
+  await captureScreen('replace-edits-dialog');
+  await pressButton(page, 'Replace');
+  await pressButton(page, 'Messages');
+  await captureScreen('messenger-missing-toast');
+  await pressButton(page, 'Ask back');
+  await pressButton(page, 'Copy');
+  await captureScreen('copied-toast');
+});
+
+test('deleted item', async ({ page, openApp, captureScreen }) => {
+  await openApp({ seed: 'sample', pro: '1' });
+  await pressRow(page, 'Pasta maker');
+  await captureScreen('no-due-date');
+  await pressButton(page, 'Set a due date');
+  await pressButton(page, 'Pick a due date');
+  await captureScreen('due-date-calendar');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Priya has it');
+  await pressRow(page, 'Pasta maker');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete');
+  await page.getByText('Pasta maker deleted').waitFor();
+  await pressButton(page, 'Back');
+  await captureScreen('deleted');
+});

@@ -70,6 +70,11 @@ body > [style*='safe-area-inset-top'] {
   text-size-adjust: 100%;
 }
 
+/* It also ignores the limit that AppText sets for titles. */
+#root h1[style*='font-size: 28px'] {
+  text-size-adjust: min(var(--text-scale), 130%);
+}
+
 /* A phone has overlay scroll bars. */
 #root * {
   scrollbar-width: none;

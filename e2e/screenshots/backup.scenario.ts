@@ -6,7 +6,7 @@ import {
   pressButton,
   pressRow,
 } from '../appActions';
-import { updatePreviewParameters } from '../previewPage';
+import { reloadPreview, updatePreviewParameters } from '../previewPage';
 import { test } from './fixtures';
 
 const BACKUP_PATH = require.resolve('../../test/fixtures/version1/backup.json');
@@ -28,6 +28,18 @@ test('create a backup', async ({ page, openApp, captureScreen }) => {
   await updatePreviewParameters(page, { share: 'shared' });
   await downloadFile(page, 'Choose where it goes');
   await captureScreen('create-shared');
+});
+
+test('missing photo files', async ({ page, openApp, captureScreen }) => {
+  await openApp({ seed: 'sample', pro: '1' });
+  // The preview's document files are in the default database of idb-keyval.
+  await page.evaluate(() => indexedDB.deleteDatabase('keyval-store'));
+  await reloadPreview(page);
+  await captureScreen('missing-photos-list');
+  await openTab(page, 'Settings');
+  await pressRow(page, 'Create backup');
+  await downloadFile(page, 'Create backup');
+  await captureScreen('missing-photos-result');
 });
 
 test('restore over existing data', async ({ page, openApp, captureScreen }) => {

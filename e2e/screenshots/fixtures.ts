@@ -88,5 +88,7 @@ export const test = baseTest.extend<VariantOptions & ScenarioFixtures>({
         });
       }
       await page.emulateMedia({ colorScheme: colorSchemes[0] });
+      // A render before the next frame would make the app miss the change event.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
     }),
 });

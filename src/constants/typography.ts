@@ -78,3 +78,6 @@ export const MAX_FONT_SCALE = 2;
 
 /** Above this text scale, columns are stacked and screen titles stop growing. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+/** Display text stops growing at this size, above which a long word exceeds a small screen. */
+export const MAX_SCALED_FONT_SIZE = 36;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { addCalendarMonths } from '../../domain/monthGrid';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -49,6 +50,7 @@ export function MonthSwitcher({
       <AppText
         aria-live="polite"
         variant="section"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         isCentered
         style={styles.title}
       >

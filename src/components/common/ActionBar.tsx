@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useBottomSpacing } from '../../hooks/useBottomSpacing';
 import { useTheme } from '../../hooks/useTheme';
@@ -7,28 +7,34 @@ import { useTheme } from '../../hooks/useTheme';
 /** Holds a screen's main buttons below its scrolling content. */
 export function ActionBar({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
-  const { edgeOffset } = useBottomSpacing();
+  const { edgeOffset } = useBottomSpacing(); // With large text on a small phone, the bar scrolls instead of filling the screen.
+  const maxHeight = useWindowDimensions().height / 2;
+
   return (
-    <View
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      scrollsToTop={false}
       style={[
         styles.bar,
         {
-          paddingBottom: edgeOffset,
+          maxHeight,
           backgroundColor: colors.surface,
           borderColor: colors.border,
         },
       ]}
+      contentContainerStyle={[styles.content, { paddingBottom: edgeOffset }]}
     >
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  bar: { flexGrow: 0, flexShrink: 0, borderTopWidth: 1 },
+  content: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.md,
-    borderTopWidth: 1,
   },
 });

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { MAX_FONT_SCALE, type TextVariant } from '../../constants/typography';
+import {
+  MAX_FONT_SCALE,
+  MAX_SCALED_FONT_SIZE,
+  type TextVariant,
+} from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 
 interface Props extends TextProps {
@@ -20,7 +24,10 @@ export function AppText({
   const { colors, direction, typeScale } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_SCALED_FONT_SIZE / typeScale[variant].fontSize,
+      )}
       style={[
         typeScale[variant],
         { color: colors[color], writingDirection: direction },

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_HEIGHT, SPACING } from '../../constants/layout';
-import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { AppText } from './AppText';
 
 interface Props {
@@ -13,11 +12,7 @@ interface Props {
 export function TabHeader({ title, children }: Props): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText
-        role="heading"
-        variant="title"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      >
+      <AppText role="heading" variant="title">
         {title}
       </AppText>
       {children}

@@ -59,7 +59,7 @@ export function toggleSwitch(name: Name): Promise<void> {
 }
 
 export function openTab(name: Name): Promise<void> {
-  return pressControl('tab', name);
+  return pressControl('button', name);
 }
 
 export async function enterText(label: Name, text: string): Promise<void> {

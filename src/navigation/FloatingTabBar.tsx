@@ -43,7 +43,11 @@ export function FloatingTabBar({
   return (
     <>
       <TabBarFade />
-      <View role="tablist" style={[styles.container, { bottom: edgeOffset }]}>
+      <View
+        role="tablist"
+        collapsable={false}
+        style={[styles.container, { bottom: edgeOffset }]}
+      >
         <View
           style={[
             styles.surface,

@@ -44,7 +44,12 @@ export function MainStack({ isFirstRun }: Props): ReactElement {
         component={PhotoScreen}
         options={{ animation: 'fade' }}
       />
-      <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
+      <Stack.Screen
+        name="PersonDetail"
+        component={PersonDetailScreen}
+        // On iOS 26, the full-screen back swipe would take the swipe of a row.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="ShareItem" component={ShareItemScreen} />
       <Stack.Screen name="SharePerson" component={SharePersonScreen} />
       <Stack.Screen name="Categories" component={CategoriesScreen} />

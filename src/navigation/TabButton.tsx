@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Touchable } from '../components/common/Touchable';
 import { Icon } from '../components/icons/Icon';
@@ -25,7 +25,8 @@ export function TabButton({
   return (
     // Like the system tab bars, this one keeps its text size and magnifies on a long press.
     <Touchable
-      role="tab"
+      // iOS has no accessibility trait for the 'tab' role.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

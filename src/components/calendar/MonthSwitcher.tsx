@@ -48,7 +48,7 @@ export function MonthSwitcher({
       {renderStep('previousYear')}
       {renderStep('previousMonth')}
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="section"
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         isCentered

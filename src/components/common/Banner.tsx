@@ -25,6 +25,7 @@ export function Banner({
   return (
     <View
       aria-live="polite"
+      collapsable={false}
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon} color={content} size={20} />

@@ -10,7 +10,12 @@ interface Props {
 /** Choice chips that wrap, so that every choice stays visible. */
 export function ChipGroup({ label, children }: Props): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      collapsable={false}
+      aria-label={label}
+      style={styles.group}
+    >
       {children}
     </View>
   );

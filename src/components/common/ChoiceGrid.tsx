@@ -34,7 +34,7 @@ export function ChoiceGrid<Value extends string | null>({
   const columnCount = Math.max(2, Math.min(maxColumnCount, fittingCount));
 
   return (
-    <View role="radiogroup" style={styles.grid}>
+    <View role="radiogroup" collapsable={false} style={styles.grid}>
       {choices.map(({ value, label, icon }) => {
         const isSelected = value === selectedValue;
         const contentColor = isSelected ? 'onPrimary' : 'text';

@@ -42,7 +42,7 @@ export function Dialog({ content, onClose }: Props): ReactElement {
     >
       <Card
         role="alertdialog"
-        aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={() => onClose(false)}
         style={styles.card}

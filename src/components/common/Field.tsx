@@ -20,7 +20,7 @@ export function Field({ label, error, hint, children }: Props): ReactElement {
       {error !== undefined && (
         <AppText
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="secondary"
           color="error"
         >

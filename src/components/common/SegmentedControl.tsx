@@ -23,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   return (
     <View
       role="radiogroup"
+      collapsable={false}
       style={[styles.track, { backgroundColor: colors.border }]}
     >
       {options.map(option => {

@@ -30,6 +30,8 @@ export function SheetContent({
   return (
     <View
       role="dialog"
+      // A flattened view does not receive the escape gesture of VoiceOver.
+      collapsable={false}
       aria-label={title}
       aria-hidden={isInert}
       onAccessibilityEscape={onClose}

@@ -44,6 +44,7 @@ export function ReminderTimeRow({
         >
           <EqualColumns
             role="radiogroup"
+            collapsable={false}
             aria-label={label}
             style={styles.hours}
           >

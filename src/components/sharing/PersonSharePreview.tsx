@@ -74,7 +74,7 @@ export function PersonSharePreview({ name, items }: Props): ReactElement {
             isDisabled={page === 1}
             onPress={() => setPage(page - 1)}
           />
-          <AppText variant="label" aria-live="polite">
+          <AppText variant="label" accessibilityLiveRegion="polite">
             {pageLabel}
           </AppText>
           <IconButton

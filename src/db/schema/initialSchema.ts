@@ -59,7 +59,7 @@ export const INITIAL_SCHEMA = `
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX itemsByPerson ON items (personId, returnedAt DESC, direction DESC, dueDate, createdAt);
+  CREATE INDEX itemsByPerson ON items (personId, createdAt, returnedAt, direction, dueDate, loanDate);
   CREATE INDEX itemsByTitle ON items (searchTitle, createdAt);
   CREATE INDEX itemsWithPhoto ON items (photoPath) WHERE photoPath IS NOT NULL;
   CREATE INDEX itemsWithNotifications ON items (id) WHERE notificationIds <> '[]';

@@ -1,4 +1,4 @@
-export interface TextFace {
+interface TextFace {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;

@@ -7,7 +7,7 @@ import {
 import { useSyncRemindersMutation } from '../store/api/remindersApi';
 import { useDependencies } from './useDependencies';
 
-/** Keeps files, reminders and the purchase current. A failed step repeats on the next occasion. */
+/** Keeps files, reminders and the purchase current. A failed step is retried on its next trigger. */
 export function useBackgroundSync(): void {
   const { billing, device } = useDependencies();
   const [runLaunchMaintenance] = useRunLaunchMaintenanceMutation();

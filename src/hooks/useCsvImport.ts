@@ -22,7 +22,7 @@ import { useTask } from './useTask';
 
 type ImportStep =
   | { name: 'intro' }
-  | { name: 'failed'; error: unknown }
+  | { name: 'failure'; error: unknown }
   | { name: 'columns'; source: ImportSource }
   | { name: 'dateOrder'; source: ImportSource; ambiguousDate: AmbiguousDate }
   | {
@@ -104,7 +104,7 @@ export function useCsvImport(): CsvImport {
   async function chooseFile(): Promise<void> {
     if (!isPicking) {
       await advanceStep(openFile).catch((error: unknown) =>
-        setStep({ name: 'failed', error }),
+        setStep({ name: 'failure', error }),
       );
     }
   }

@@ -8,7 +8,7 @@ import type { BuyResult } from '../types/billing';
 
 const SLOW_STORE_TIMEOUT_MS = 3000;
 
-export type PurchaseNotice =
+type PurchaseNotice =
   | 'slow'
   | 'stopped'
   | 'unreachable'
@@ -17,7 +17,7 @@ export type PurchaseNotice =
   | 'pending'
   | 'nothingToRestore';
 
-export interface PurchaseFlow {
+interface PurchaseFlow {
   /** Undefined until the store has answered. */
   displayPrice: string | undefined;
   isWaiting: boolean;
@@ -28,7 +28,7 @@ export interface PurchaseFlow {
   retryPrice(): void;
   startPurchase(): void;
   startRestore(): void;
-  /** The store request goes on, and a later success still unlocks Pro. */
+  /** The store request continues, and a later success still unlocks Pro. */
   stopWaiting(): void;
 }
 

@@ -12,15 +12,15 @@ import type { PickedDocument } from '../types/files';
 import { useActionRunner } from './useActionRunner';
 import { useTask } from './useTask';
 
-type RestoreState =
-  | { step: 'intro' }
-  | { step: 'validating' | 'restoring' }
-  | { step: 'preview'; backup: StagedBackup; fileName: string }
-  | { step: 'summary'; summary: RestoreSummary }
-  | { step: 'failure'; error: unknown };
+type RestoreStep =
+  | { name: 'intro' }
+  | { name: 'validating' | 'restoring' }
+  | { name: 'preview'; backup: StagedBackup; fileName: string }
+  | { name: 'summary'; summary: RestoreSummary }
+  | { name: 'failure'; error: unknown };
 
 interface RestoreFlow {
-  state: RestoreState;
+  step: RestoreStep;
   progress: number;
   isPicking: boolean;
   chooseFile(): void;
@@ -30,7 +30,7 @@ interface RestoreFlow {
 }
 
 export function useRestoreFlow(): RestoreFlow {
-  const [state, setState] = useState<RestoreState>({ step: 'intro' });
+  const [step, setStep] = useState<RestoreStep>({ name: 'intro' });
   const { progress, startTask, cancelTask } = useTask();
   const dispatch = useDispatch();
   const runAction = useActionRunner();
@@ -43,13 +43,13 @@ export function useRestoreFlow(): RestoreFlow {
     // Discards the backup of the current preview, if any.
     cancelTask();
     const task = startTask();
-    setState({ step: 'validating' });
+    setStep({ name: 'validating' });
     try {
       const backup = await stageBackup({ document, task }).unwrap();
-      setState({ step: 'preview', backup, fileName: document.name });
+      setStep({ name: 'preview', backup, fileName: document.name });
     } catch (error) {
       if (!task.signal.aborted) {
-        setState({ step: 'failure', error });
+        setStep({ name: 'failure', error });
       }
     }
   }
@@ -59,14 +59,14 @@ export function useRestoreFlow(): RestoreFlow {
     backup: StagedBackup,
   ): Promise<void> {
     const task = startTask();
-    setState({ step: 'restoring' });
+    setStep({ name: 'restoring' });
     try {
       const summary = await restoreBackup({ backup, task }).unwrap();
       dispatch(clearAllListFilters());
-      setState({ step: 'summary', summary });
+      setStep({ name: 'summary', summary });
     } catch (error) {
-      setState(
-        task.signal.aborted ? { step: 'intro' } : { step: 'failure', error },
+      setStep(
+        task.signal.aborted ? { name: 'intro' } : { name: 'failure', error },
       );
     }
   }
@@ -75,13 +75,13 @@ export function useRestoreFlow(): RestoreFlow {
     cancelTask();
     // Validation can be inside a slow copy. A restore awaits its result, because
     // its transaction may already have committed.
-    if (state.step === 'validating') {
-      setState({ step: 'intro' });
+    if (step.name === 'validating') {
+      setStep({ name: 'intro' });
     }
   }
 
   return {
-    state,
+    step,
     progress,
     isPicking,
     chooseFile: () =>

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { BackupFile } from '../../domain/backup/backup';
 import { useFormatter } from '../../hooks/useFormatter';
-import { ActionBar } from '../common/ActionBar';
-import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
 import { ScrollContent } from '../common/ScrollContent';
 import { StateView } from '../common/StateView';
+import { ShareFileBar } from '../files/ShareFileBar';
 import { MissingPhotosBanner } from './MissingPhotosBanner';
 import { RecordCountsCard } from './RecordCountsCard';
 
@@ -25,7 +22,6 @@ export function BackupResult({
   onShare,
 }: Props): ReactElement {
   const { t } = useFormatter();
-  const navigation = useNavigation();
   const status = isShared ? 'shared' : 'unshared';
   return (
     <>
@@ -43,20 +39,12 @@ export function BackupResult({
           counts={file.counts}
         />
       </ScrollContent>
-      <ActionBar>
-        <ButtonRow>
-          <Button
-            variant={isShared ? 'outlined' : 'filled'}
-            icon="share-2"
-            label={t(`backup:create.${status}.action`)}
-            isBusy={isSharing}
-            onPress={onShare}
-          />
-          {isShared && (
-            <Button label={t('common:done')} onPress={navigation.goBack} />
-          )}
-        </ButtonRow>
-      </ActionBar>
+      <ShareFileBar
+        shareLabel={t(`backup:create.${status}.action`)}
+        isShared={isShared}
+        isSharing={isSharing}
+        onShare={onShare}
+      />
     </>
   );
 }

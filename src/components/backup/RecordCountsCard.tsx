@@ -5,8 +5,8 @@ import type { RecordCounts } from '../../domain/backup/backup';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { FigureRow } from '../common/FigureRow';
 import { IconTile } from '../common/IconTile';
-import { FigureRow } from './FigureRow';
 
 interface Props {
   title: string;
@@ -39,9 +39,9 @@ export function RecordCountsCard({
       </View>
       <FigureRow
         figures={[
-          { label: t('backup:counts.items'), count: counts.itemCount },
-          { label: t('backup:counts.people'), count: counts.personCount },
-          { label: t('backup:counts.photos'), count: counts.photoCount },
+          { label: t('backup:counts.items'), value: counts.itemCount },
+          { label: t('backup:counts.people'), value: counts.personCount },
+          { label: t('backup:counts.photos'), value: counts.photoCount },
         ]}
       />
       {counts.customCategoryCount > 0 && (

@@ -6,9 +6,9 @@ import { ActionBar } from '../common/ActionBar';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { FigureRow } from '../common/FigureRow';
 import { ScrollContent } from '../common/ScrollContent';
 import { StateView } from '../common/StateView';
-import { FigureRow } from './FigureRow';
 
 interface Props {
   summary: RestoreSummary;
@@ -32,14 +32,14 @@ export function RestoreResult({
         <Card variant="summary">
           <FigureRow
             figures={[
-              { label: t('backup:restore.summary.added'), count: addedCount },
+              { label: t('backup:restore.summary.added'), value: addedCount },
               {
                 label: t('backup:restore.summary.updated'),
-                count: updatedCount,
+                value: updatedCount,
               },
               {
                 label: t('backup:restore.summary.skipped'),
-                count: skippedCount,
+                value: skippedCount,
               },
             ]}
           />

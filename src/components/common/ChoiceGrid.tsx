@@ -6,6 +6,8 @@ import { Icon, type IconName } from '../icons/Icon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+const MIN_COLUMN_COUNT = 2;
+
 /** A 'labeled' tile shows its label; an 'icon' tile gives it only to screen readers. */
 const LAYOUTS = {
   labeled: { minTileWidth: 84, maxColumnCount: 4 },
@@ -31,7 +33,12 @@ export function ChoiceGrid<Value extends string | null>({
   const fittingCount = Math.floor(
     (width - 2 * SPACING.gutter) / (minTileWidth * fontScale),
   );
-  const columnCount = Math.max(2, Math.min(maxColumnCount, fittingCount));
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.min(maxColumnCount, fittingCount),
+  );
+  // Rounded down to one decimal, so that a full row never exceeds 100% and wraps.
+  const cellWidthPercent = Math.floor(1000 / columnCount) / 10;
 
   return (
     <View role="radiogroup" collapsable={false} style={styles.grid}>
@@ -48,10 +55,7 @@ export function ChoiceGrid<Value extends string | null>({
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
-            style={[
-              styles.cell,
-              { width: `${Math.floor(1000 / columnCount) / 10}%` },
-            ]}
+            style={[styles.cell, { width: `${cellWidthPercent}%` }]}
           >
             <View style={[styles.tile, tileColors]}>
               <Icon name={icon} color={contentColor} />

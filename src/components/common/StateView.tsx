@@ -7,7 +7,7 @@ import { Illustration } from './Illustration';
 interface Props extends ComponentProps<typeof Illustration> {
   title: string;
   message: string;
-  /** The buttons that lead on from this state. */
+  /** Controls or details below the message. */
   children?: ReactNode;
 }
 
@@ -21,7 +21,7 @@ export function StateView({
   return (
     <View style={styles.container}>
       <Illustration {...illustrationProps} />
-      <View style={styles.text}>
+      <View style={styles.group}>
         <AppText role="heading" variant="header" isCentered>
           {title}
         </AppText>
@@ -29,7 +29,7 @@ export function StateView({
           {message}
         </AppText>
       </View>
-      {children && <View style={styles.text}>{children}</View>}
+      {children && <View style={styles.group}>{children}</View>}
     </View>
   );
 }
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.lg,
   },
-  text: { gap: SPACING.sm },
+  group: { gap: SPACING.sm },
 });

@@ -9,7 +9,7 @@ interface Props {
   icon: IconName;
   label: string;
   isOn: boolean;
-  isDisabled: boolean;
+  isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 }
 

@@ -77,7 +77,6 @@ export function ColumnEditor({ source, onConfirm }: Props): ReactElement {
               })}
               icon="columns-3"
               isOn={options.hasHeader}
-              isDisabled={false}
               onChange={hasHeader => setOptions({ ...options, hasHeader })}
             />
           </ListGroup>

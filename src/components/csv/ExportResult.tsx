@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
-import { ActionBar } from '../common/ActionBar';
 import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { ScrollContent } from '../common/ScrollContent';
 import { StateView } from '../common/StateView';
+import { ShareFileBar } from '../files/ShareFileBar';
 
 interface Props {
   fileName: string;
   itemCount: number;
   isSharing: boolean;
-  wasShared: boolean;
+  isShared: boolean;
   onShare: () => void;
 }
 
@@ -21,7 +20,7 @@ export function ExportResult({
   fileName,
   itemCount,
   isSharing,
-  wasShared,
+  isShared,
   onShare,
 }: Props): ReactElement {
   const { t } = useFormatter();
@@ -57,20 +56,12 @@ export function ExportResult({
           </ListGroup>
         </StateView>
       </ScrollContent>
-      <ActionBar>
-        <ButtonRow>
-          <Button
-            variant={wasShared ? 'outlined' : 'filled'}
-            icon="share-2"
-            label={t(wasShared ? 'csv:export.shareAgain' : 'csv:export.share')}
-            isBusy={isSharing}
-            onPress={onShare}
-          />
-          {wasShared && (
-            <Button label={t('common:done')} onPress={navigation.goBack} />
-          )}
-        </ButtonRow>
-      </ActionBar>
+      <ShareFileBar
+        shareLabel={t(isShared ? 'csv:export.shareAgain' : 'csv:export.share')}
+        isShared={isShared}
+        isSharing={isSharing}
+        onShare={onShare}
+      />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { DIRECTIONS } from '../../domain/item';
 import { useFormatter } from '../../hooks/useFormatter';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { PreferenceRow } from '../settings/PreferenceRow';
+import { SelectRow } from '../common/SelectRow';
 import { listDateOrderOptions } from './dateOrderOptions';
 import { formatExcerpt } from './previewText';
 
@@ -39,7 +39,7 @@ export function PreviewOptions({
         onPress={onEditColumns}
       />
       {validRows.some(row => row.assumptions.includes('direction')) && (
-        <PreferenceRow
+        <SelectRow
           icon="arrow-down-up"
           label={t('csv:fields.direction')}
           options={DIRECTIONS.map(direction => ({
@@ -51,7 +51,7 @@ export function PreviewOptions({
         />
       )}
       {dateChoice !== null && (
-        <PreferenceRow
+        <SelectRow
           icon="calendar"
           label={t('csv:dateOrder.label', {
             text: formatExcerpt(dateChoice.example.text),

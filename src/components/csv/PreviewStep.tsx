@@ -1,7 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/layout';
 import type {
   ImportOptions,
   ImportPreview,
@@ -17,7 +15,7 @@ import { Card } from '../common/Card';
 import { CardList } from '../common/CardList';
 import { ChipGroup } from '../common/ChipGroup';
 import { ChoiceChip } from '../common/ChoiceChip';
-import { SummaryFigure } from '../items/SummaryFigure';
+import { FigureRow } from '../common/FigureRow';
 import { ColumnEditor } from './ColumnEditor';
 import { PreviewNotices } from './PreviewNotices';
 import { PreviewOptions } from './PreviewOptions';
@@ -73,15 +71,12 @@ export function PreviewStep({
         <AppText variant="strong" color="onSummaryCard" numberOfLines={2}>
           {source.fileName}
         </AppText>
-        <View style={styles.figures}>
-          {ROW_GROUPS.map(group => (
-            <SummaryFigure
-              key={group}
-              label={t(`csv:preview.groups.${group}`)}
-              value={String(preview[group].length)}
-            />
-          ))}
-        </View>
+        <FigureRow
+          figures={ROW_GROUPS.map(group => ({
+            label: t(`csv:preview.groups.${group}`),
+            value: preview[group].length,
+          }))}
+        />
       </Card>
       {newCount === 0 && <Banner message={t('csv:notices.nothingNew')} />}
       <PreviewOptions
@@ -124,7 +119,3 @@ export function PreviewStep({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-});

@@ -4,10 +4,11 @@ import type { CalendarDate } from '../../domain/calendarDate';
 import { isItemActive, type Item } from '../../domain/item';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ItemActions } from '../../hooks/useItemActions';
-import { useProGate } from '../../hooks/useProGate';
+import { useProAction } from '../../hooks/useProAction';
+import { ActionTile } from '../common/ActionTile';
 import { EqualColumns } from '../common/EqualColumns';
 import { Sheet } from '../common/Sheet';
-import { ActionTile } from './ActionTile';
+import { ProBadge } from '../pro/ProBadge';
 import { MoreTimeOptions } from './MoreTimeOptions';
 import { PartialReturnForm } from './PartialReturnForm';
 
@@ -19,7 +20,9 @@ interface Props {
 export function ItemActionTiles({ item, actions }: Props): ReactElement {
   const { t, formatFigure } = useFormatter();
   const navigation = useNavigation();
-  const requestPro = useProGate();
+  const openImagePreview = useProAction('imageExport', () =>
+    navigation.navigate('ShareItem', { itemId: item.id }),
+  );
   const [openSheet, setOpenSheet] = useState<
     'moreTime' | 'partReturned' | null
   >(null);
@@ -37,12 +40,6 @@ export function ItemActionTiles({ item, actions }: Props): ReactElement {
   function selectDueDate(dueDate: CalendarDate): void {
     closeSheet();
     actions.moveDueDate(dueDate);
-  }
-
-  async function openImagePreview(): Promise<void> {
-    if (await requestPro('imageExport')) {
-      navigation.navigate('ShareItem', { itemId: item.id });
-    }
   }
 
   return (
@@ -63,7 +60,7 @@ export function ItemActionTiles({ item, actions }: Props): ReactElement {
           />
         )}
         <ActionTile
-          needsPro
+          badge={<ProBadge />}
           icon="share-2"
           label={t('items:actions.shareImage')}
           onPress={openImagePreview}

@@ -6,7 +6,7 @@ import {
   type PersonReference,
 } from '../../domain/person';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePersonSuggestions } from '../../hooks/useSuggestions';
+import { usePersonSuggestions } from '../../hooks/usePersonSuggestions';
 import { ChipRow } from '../common/ChipRow';
 import { ChoiceChip } from '../common/ChoiceChip';
 
@@ -19,12 +19,13 @@ interface Props {
   onSelect: (reference: PersonReference) => void;
 }
 
-/** Tells people of the same name apart by the end of their number, or else by their order. */
+/** Distinguishes people of the same name by phone suffix, or else by creation order. */
 function getChipLabel(person: Person, people: Person[]): string {
   const namesakes = people.filter(({ name }) => name === person.name);
   if (namesakes.length === 1) {
     return person.name;
   }
+  // The id breaks a tie between equal creation times.
   const ordinal = namesakes.filter(
     ({ createdAt, id }) => createdAt + id <= person.createdAt + person.id,
   ).length;

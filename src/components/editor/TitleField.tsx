@@ -6,7 +6,7 @@ import { toPhotoDraft } from '../../domain/draftFactories';
 import { MAX_TITLE_LENGTH, type Item } from '../../domain/item';
 import type { ItemDraft } from '../../domain/itemDraft';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useTitleSuggestions } from '../../hooks/useSuggestions';
+import { useTitleSuggestions } from '../../hooks/useTitleSuggestions';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { TextField } from '../common/TextField';

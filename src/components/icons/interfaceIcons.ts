@@ -8,7 +8,6 @@ import BellIcon from 'lucide-react-native/icons/bell';
 import BellOffIcon from 'lucide-react-native/icons/bell-off';
 import BellRingIcon from 'lucide-react-native/icons/bell-ring';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import CheckIcon from 'lucide-react-native/icons/check';
 import CheckCheckIcon from 'lucide-react-native/icons/check-check';
@@ -63,7 +62,6 @@ export const INTERFACE_ICONS = {
   'bell-off': BellOffIcon,
   'bell-ring': BellRingIcon,
   calendar: CalendarIcon,
-  'calendar-check': CalendarCheckIcon,
   'calendar-plus': CalendarPlusIcon,
   check: CheckIcon,
   'check-check': CheckCheckIcon,

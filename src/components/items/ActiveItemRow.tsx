@@ -30,14 +30,14 @@ function SwipeableItemRow({
     icon: 'message-circle',
     onTrigger: () => onAskBack([item]),
   };
-  const actions =
-    item.direction === 'lent' ? [returnAction, askAction] : [returnAction];
+  const isLent = item.direction === 'lent';
+  const actions = isLent ? [returnAction, askAction] : [returnAction];
 
   return (
     <SwipeRow
       testId={`swipe:${item.id}`}
       startAction={returnAction}
-      endAction={actions[1]}
+      endAction={isLent ? askAction : undefined}
     >
       <ItemRow item={item} subtitle={subtitle} actions={actions} />
     </SwipeRow>

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/layout';
 import type { Direction } from '../../domain/item';
 import type { DirectionSummary } from '../../domain/itemList';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../common/Card';
+import { FigureRow } from '../common/FigureRow';
 import { FreeSlots } from '../pro/FreeSlots';
 import { MoneyTotals } from './MoneyTotals';
-import { SummaryFigure } from './SummaryFigure';
 
 interface Props {
   direction: Direction;
@@ -22,30 +20,21 @@ export function SummaryCard({ direction, summary }: Props): ReactElement {
     summary;
   return (
     <Card variant="summary">
-      <View style={styles.figures}>
-        <SummaryFigure
-          label={t(`items:summary.active.${direction}`)}
-          value={String(activeCount)}
-        />
-        <SummaryFigure
-          label={t('items:summary.overdue')}
-          value={String(overdueCount)}
-        />
-        <SummaryFigure
-          label={t('items:summary.nextDue')}
-          value={
-            nextDueDate === null
-              ? t('items:summary.noDueDate')
-              : formatRelativeDate(nextDueDate)
-          }
-        />
-      </View>
+      <FigureRow
+        figures={[
+          { label: t(`items:summary.active.${direction}`), value: activeCount },
+          { label: t('items:summary.overdue'), value: overdueCount },
+          {
+            label: t('items:summary.nextDue'),
+            value:
+              nextDueDate === null
+                ? t('items:summary.noDueDate')
+                : formatRelativeDate(nextDueDate),
+          },
+        ]}
+      />
       <MoneyTotals direction={direction} totals={totals} />
       {!isPro && <FreeSlots usedCount={usedSlotCount} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-});

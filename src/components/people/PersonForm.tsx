@@ -13,8 +13,8 @@ import {
 import { useContactPicker } from '../../hooks/useContactPicker';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePersonActions } from '../../hooks/usePersonActions';
+import { usePersonSuggestions } from '../../hooks/usePersonSuggestions';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
-import { usePersonSuggestions } from '../../hooks/useSuggestions';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
 

@@ -4,11 +4,12 @@ import { DIRECTIONS } from '../../domain/item';
 import type { PersonOverview } from '../../domain/person';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useItemEditorLauncher } from '../../hooks/useItemEditorLauncher';
-import { useProGate } from '../../hooks/useProGate';
+import { useProAction } from '../../hooks/useProAction';
+import { ActionTile } from '../common/ActionTile';
 import { Card } from '../common/Card';
 import { EqualColumns } from '../common/EqualColumns';
-import { ActionTile } from '../detail/ActionTile';
 import { MoneyTotals } from '../items/MoneyTotals';
+import { ProBadge } from '../pro/ProBadge';
 import { PersonIdentity } from './PersonIdentity';
 
 interface Props {
@@ -19,19 +20,15 @@ interface Props {
 export function PersonHeader({ person, onReturnAll }: Props): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
-  const requestPro = useProGate();
+  const openImagePreview = useProAction('imageExport', () =>
+    navigation.navigate('SharePerson', {
+      personId: person.id,
+      name: person.name,
+    }),
+  );
   const { addItemForPerson } = useItemEditorLauncher();
   const { lentCount, borrowedCount, totals } = person;
   const hasAmounts = totals.lent.length + totals.borrowed.length > 0;
-
-  async function openImagePreview(): Promise<void> {
-    if (await requestPro('imageExport')) {
-      navigation.navigate('SharePerson', {
-        personId: person.id,
-        name: person.name,
-      });
-    }
-  }
 
   return (
     <>
@@ -61,7 +58,7 @@ export function PersonHeader({ person, onReturnAll }: Props): ReactElement {
           />
         )}
         <ActionTile
-          needsPro
+          badge={<ProBadge />}
           icon="share-2"
           label={t('people:shareList')}
           onPress={openImagePreview}

@@ -8,6 +8,10 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 
+function renderError(message: string): ReactElement {
+  return <Banner tone="error" icon="circle-alert" message={message} />;
+}
+
 export function PurchaseBar(): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
@@ -16,13 +20,7 @@ export function PurchaseBar(): ReactElement {
 
   function renderStatus(): ReactElement {
     if (error !== undefined) {
-      return (
-        <Banner
-          tone="error"
-          icon="circle-alert"
-          message={translateError(t, error)}
-        />
-      );
+      return renderError(translateError(t, error));
     }
     switch (notice) {
       case null:
@@ -32,21 +30,9 @@ export function PurchaseBar(): ReactElement {
           </AppText>
         );
       case 'unreachable':
-        return (
-          <Banner
-            tone="error"
-            icon="circle-alert"
-            message={t('errors:storeUnreachable')}
-          />
-        );
+        return renderError(t('errors:storeUnreachable'));
       case 'refused':
-        return (
-          <Banner
-            tone="error"
-            icon="circle-alert"
-            message={t('pro:notice.refused')}
-          />
-        );
+        return renderError(t('pro:notice.refused'));
       default:
         return <Banner message={t(`pro:notice.${notice}`)} />;
     }

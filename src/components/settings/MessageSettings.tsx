@@ -5,7 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSettings } from '../../hooks/useSettings';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { ListGroup } from '../common/ListGroup';
-import { PreferenceRow } from './PreferenceRow';
+import { SelectRow } from '../common/SelectRow';
 import { ReminderTimeRow } from './ReminderTimeRow';
 
 interface Props {
@@ -21,7 +21,7 @@ export function MessageSettings({ onChange }: Props): ReactElement {
         reminderHour={settings.reminderHour}
         onChange={reminderHour => onChange({ reminderHour })}
       />
-      <PreferenceRow
+      <SelectRow
         icon="message-circle"
         label={t('settings:messageTone')}
         options={TEMPLATE_TONES.map(tone => ({
@@ -32,7 +32,7 @@ export function MessageSettings({ onChange }: Props): ReactElement {
         value={settings.templateTone}
         onChange={templateTone => onChange({ templateTone })}
       />
-      <PreferenceRow
+      <SelectRow
         icon="languages"
         label={t('settings:messageLanguage')}
         options={[

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { ProFeature } from '../../domain/pro';
-import { useProGate } from '../../hooks/useProGate';
+import { useProAction } from '../../hooks/useProAction';
 import { ListRow } from '../common/ListRow';
 import { ProBadge } from '../pro/ProBadge';
 
@@ -15,13 +15,6 @@ export function ProFeatureRow({
   onPress,
   ...rowProps
 }: Props): ReactElement {
-  const requestPro = useProGate();
-
-  async function handlePress(): Promise<void> {
-    if (await requestPro(feature)) {
-      onPress();
-    }
-  }
-
+  const handlePress = useProAction(feature, onPress);
   return <ListRow {...rowProps} badge={<ProBadge />} onPress={handlePress} />;
 }

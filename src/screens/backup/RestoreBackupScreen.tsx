@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { RestoreFailure } from '../../components/backup/RestoreFailure';
 import { RestoreIntro } from '../../components/backup/RestoreIntro';
 import { RestorePreview } from '../../components/backup/RestorePreview';
 import { RestoreResult } from '../../components/backup/RestoreResult';
+import { Button } from '../../components/common/Button';
 import { ProgressState } from '../../components/common/ProgressState';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { FileFailure } from '../../components/files/FileFailure';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRestoreFlow } from '../../hooks/useRestoreFlow';
 import { useGetRecordCountsQuery } from '../../store/api/backupApi';
@@ -19,7 +20,7 @@ export function RestoreBackupScreen({
 }: RouteProps<'RestoreBackup'>): ReactElement {
   const { t } = useFormatter();
   const {
-    state,
+    step,
     progress,
     isPicking,
     chooseFile,
@@ -37,7 +38,7 @@ export function RestoreBackupScreen({
   }
 
   function renderStep(): ReactElement {
-    switch (state.step) {
+    switch (step.name) {
       case 'intro':
         return <RestoreIntro isPicking={isPicking} onChooseFile={chooseFile} />;
       case 'validating':
@@ -46,8 +47,8 @@ export function RestoreBackupScreen({
           <ScrollContent>
             <ProgressState
               icon="archive-restore"
-              title={t(`backup:restore.${state.step}.title`)}
-              message={t(`backup:restore.${state.step}.message`)}
+              title={t(`backup:restore.${step.name}.title`)}
+              message={t(`backup:restore.${step.name}.message`)}
               fraction={progress}
               onCancel={cancelStep}
             />
@@ -58,26 +59,33 @@ export function RestoreBackupScreen({
           <QueryContent query={localCountsQuery}>
             {localCounts => (
               <RestorePreview
-                backup={state.backup}
-                fileName={state.fileName}
+                backup={step.backup}
+                fileName={step.fileName}
                 localCounts={localCounts}
                 isPicking={isPicking}
                 onChooseFile={chooseFile}
-                onMerge={() => startMerge(state.backup)}
-                onReplace={() => startReplace(state.backup)}
+                onMerge={() => startMerge(step.backup)}
+                onReplace={() => startReplace(step.backup)}
               />
             )}
           </QueryContent>
         );
       case 'summary':
-        return <RestoreResult summary={state.summary} onDone={openTabs} />;
+        return <RestoreResult summary={step.summary} onDone={openTabs} />;
       case 'failure':
         return (
-          <RestoreFailure
-            error={state.error}
-            isPicking={isPicking}
-            onChooseFile={chooseFile}
-          />
+          <FileFailure
+            title={t('backup:restore.failure.title')}
+            error={step.error}
+            note={t('backup:restore.failure.note')}
+          >
+            <Button
+              icon="file-input"
+              label={t('backup:restore.chooseAnotherFile')}
+              isBusy={isPicking}
+              onPress={chooseFile}
+            />
+          </FileFailure>
         );
     }
   }

@@ -7,7 +7,6 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { ExportResult } from '../../components/csv/ExportResult';
-import { toFailure } from '../../domain/errors';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTask } from '../../hooks/useTask';
@@ -46,34 +45,42 @@ export function ExportCsvScreen(): ReactElement {
     startExport();
   }, [startExport]);
 
-  const hasFailed =
-    error !== undefined && toFailure(error).code !== 'cancelled';
-  return (
-    <Screen>
-      <ScreenHeader title={t('settings:exportCsv')} />
-      {csvExport === undefined ? (
-        <ScrollContent>
-          {hasFailed ? (
-            <ErrorState error={error} onRetry={startExport} />
-          ) : (
-            <ProgressState
-              icon="file-spreadsheet"
-              title={t('csv:export.progressTitle')}
-              message={t('csv:export.progressMessage')}
-              fraction={progress}
-              onCancel={cancelExport}
-            />
-          )}
-        </ScrollContent>
-      ) : (
+  function renderStep(): ReactElement {
+    if (csvExport !== undefined) {
+      return (
         <ExportResult
           fileName={csvExport.file.fileName}
           itemCount={csvExport.itemCount}
+          isShared={sharing.data === 'shared'}
           isSharing={sharing.isLoading}
-          wasShared={sharing.data === 'shared'}
           onShare={() => shareFile(csvExport.file)}
         />
-      )}
+      );
+    }
+    if (error !== undefined && error.code !== 'cancelled') {
+      return (
+        <ScrollContent>
+          <ErrorState error={error} onRetry={startExport} />
+        </ScrollContent>
+      );
+    }
+    return (
+      <ScrollContent>
+        <ProgressState
+          icon="file-spreadsheet"
+          title={t('csv:export.progressTitle')}
+          message={t('csv:export.progressMessage')}
+          fraction={progress}
+          onCancel={cancelExport}
+        />
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('settings:exportCsv')} />
+      {renderStep()}
     </Screen>
   );
 }

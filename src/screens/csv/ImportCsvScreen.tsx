@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ColumnEditor } from '../../components/csv/ColumnEditor';
 import { DateOrderQuestion } from '../../components/csv/DateOrderQuestion';
-import { ImportFailure } from '../../components/csv/ImportFailure';
 import { ImportIntro } from '../../components/csv/ImportIntro';
 import { ImportProgress } from '../../components/csv/ImportProgress';
 import { ImportResult } from '../../components/csv/ImportResult';
 import { PreviewStep } from '../../components/csv/PreviewStep';
+import { FileFailure } from '../../components/files/FileFailure';
 import { useCsvImport } from '../../hooks/useCsvImport';
 import { useFormatter } from '../../hooks/useFormatter';
 
@@ -28,8 +29,12 @@ export function ImportCsvScreen(): ReactElement {
     switch (step.name) {
       case 'intro':
         return <ImportIntro onChooseFile={chooseFile} />;
-      case 'failed':
-        return <ImportFailure error={step.error} onChooseFile={chooseFile} />;
+      case 'failure':
+        return (
+          <FileFailure title={t('csv:failedTitle')} error={step.error}>
+            <Button label={t('csv:chooseAnotherFile')} onPress={chooseFile} />
+          </FileFailure>
+        );
       case 'columns':
         return (
           <ColumnEditor

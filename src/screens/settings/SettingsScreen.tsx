@@ -4,12 +4,12 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { SelectRow } from '../../components/common/SelectRow';
 import { TabHeader } from '../../components/common/TabHeader';
 import { RemindersOffBanner } from '../../components/items/RemindersOffBanner';
 import { ProStatusCard } from '../../components/pro/ProStatusCard';
 import { DataSettings } from '../../components/settings/DataSettings';
 import { MessageSettings } from '../../components/settings/MessageSettings';
-import { PreferenceRow } from '../../components/settings/PreferenceRow';
 import { ProFeatureRow } from '../../components/settings/ProFeatureRow';
 import { APPEARANCES, type Preferences } from '../../domain/settings';
 import { useActionRunner } from '../../hooks/useActionRunner';
@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactElement {
         <MessageSettings onChange={changePreferences} />
         <DataSettings />
         <ListGroup title={t('settings:sections.personalize')}>
-          <PreferenceRow
+          <SelectRow
             icon="sun-moon"
             label={t('settings:appearance')}
             options={APPEARANCES.map(appearance => ({

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ListRow } from '../common/ListRow';
-import { OptionSheet, type Option } from '../common/OptionSheet';
 import type { IconName } from '../icons/Icon';
+import { ListRow } from './ListRow';
+import { OptionSheet, type Option } from './OptionSheet';
 
 interface Props<Value> {
-  icon?: IconName;
+  icon: IconName;
   label: string;
   options: Option<Value>[];
   value: Value;
@@ -12,7 +12,7 @@ interface Props<Value> {
 }
 
 /** A row that shows the selected option and opens a sheet to change it. */
-export function PreferenceRow<Value>({
+export function SelectRow<Value>({
   icon,
   label,
   options,

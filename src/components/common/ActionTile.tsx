@@ -1,23 +1,22 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { Touchable } from '../common/Touchable';
 import { Icon, type IconName } from '../icons/Icon';
-import { ProBadge } from '../pro/ProBadge';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Touchable } from './Touchable';
 
 interface Props {
   icon: IconName;
   label: string;
-  needsPro?: boolean;
+  badge?: ReactNode;
   onPress: () => void;
 }
 
 export function ActionTile({
   icon,
   label,
-  needsPro = false,
+  badge,
   onPress,
 }: Props): ReactElement {
   return (
@@ -28,7 +27,7 @@ export function ActionTile({
         </AppText>
         <View style={styles.icons}>
           <Icon name={icon} color="primary" />
-          {needsPro && <ProBadge />}
+          {badge}
         </View>
       </Card>
     </Touchable>

@@ -1,22 +1,25 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
 import { translateError } from '../../i18n/failures';
 import { ActionBar } from '../common/ActionBar';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { ScrollContent } from '../common/ScrollContent';
 import { StateView } from '../common/StateView';
 
 interface Props {
+  title: string;
   error: unknown;
-  isPicking: boolean;
-  onChooseFile: () => void;
+  note?: string;
+  /** The button that picks another file. */
+  children: ReactNode;
 }
 
-export function RestoreFailure({
+/** Explains why a picked file could not be restored or imported. */
+export function FileFailure({
+  title,
   error,
-  isPicking,
-  onChooseFile,
+  note,
+  children,
 }: Props): ReactElement {
   const { t } = useFormatter();
   return (
@@ -25,22 +28,12 @@ export function RestoreFailure({
         <StateView
           icon="circle-alert"
           tone="error"
-          title={t('backup:restore.failure.title')}
+          title={title}
           message={translateError(t, error)}
         />
-        <Banner
-          icon="shield-check"
-          message={t('backup:restore.failure.note')}
-        />
+        {note !== undefined && <Banner icon="shield-check" message={note} />}
       </ScrollContent>
-      <ActionBar>
-        <Button
-          icon="file-input"
-          label={t('backup:restore.chooseAnotherFile')}
-          isBusy={isPicking}
-          onPress={onChooseFile}
-        />
-      </ActionBar>
+      <ActionBar>{children}</ActionBar>
     </>
   );
 }

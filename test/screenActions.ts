@@ -1,67 +1,47 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet, TextInput } from 'react-native';
-import { addItem, type DraftValues } from './builders';
-import { openTab, pressButton, renderApp, waitUntilSettled } from './renderApp';
+import { waitUntilSettled } from './fakeTimers';
 import {
-  createTestDependencies,
-  type TestDependencies,
-  type TestOptions,
-} from './testDependencies';
+  getButton,
+  ITEM_ROW_LABEL,
+  type AccessibleName,
+} from './screenQueries';
 
-type Element = ReturnType<typeof screen.getByRole>;
-
-const ITEM_ROW_LABEL = /, (Lent to|Borrowed from) /;
-
-/** Installs the app, stores the items and launches it on the Lent tab. */
-export async function renderAppWithItems(
-  items: DraftValues[],
-  options?: TestOptions,
-): Promise<TestDependencies> {
-  const dependencies = await createTestDependencies(options);
-  for (const values of items) {
-    await addItem(dependencies, values);
-  }
-  await renderApp(dependencies);
-  return dependencies;
+async function pressControl(role: string, name: AccessibleName): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await waitUntilSettled();
 }
 
-/** The list recycles its cells, so their order in the tree is not the visible one. */
-function getCellOffset(element: Element | null): number {
-  if (element === null) {
-    return 0;
-  }
-  return (
-    StyleSheet.flatten(element.props.style)?.top ??
-    getCellOffset(element.parent)
-  );
+export function pressButton(name: AccessibleName): Promise<void> {
+  return pressControl('button', name);
 }
 
-/** Returns the sentence of each item row on the screen, from the top. */
-export function listRowLabels(): string[] {
-  return screen
-    .queryAllByLabelText(ITEM_ROW_LABEL)
-    .sort((first, second) => getCellOffset(first) - getCellOffset(second))
-    .map(row => row.props.accessibilityLabel);
+/** Presses twice before the asynchronous work of the first press can start. */
+export async function doublePressButton(name: string): Promise<void> {
+  const button = getButton(name);
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await waitUntilSettled();
 }
 
-export function listRowTitles(): string[] {
-  return listRowLabels().map(label =>
-    label.slice(0, label.search(ITEM_ROW_LABEL)),
-  );
+export function selectOption(name: AccessibleName): Promise<void> {
+  return pressControl('radio', name);
 }
 
-export function getHeading(name: string | RegExp): Element {
-  return screen.getByRole('heading', { name });
+export function toggleSwitch(name: AccessibleName): Promise<void> {
+  return pressControl('switch', name);
 }
 
-export function getButton(name: string | RegExp): Element {
-  return screen.getByRole('button', { name });
+/** The tests run as iOS, where a tab has the 'button' role. */
+export function openTab(name: AccessibleName): Promise<void> {
+  return pressButton(name);
 }
 
-/** Returns the label of the input on which the app last called `focus`. */
-export function getFocusedInputLabel(): string | undefined {
-  const { contexts } = jest.mocked(TextInput.prototype.focus).mock;
-  return (contexts.at(-1) as TextInput | undefined)?.props['aria-label'];
+export async function enterText(
+  label: AccessibleName,
+  text: string,
+): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await waitUntilSettled();
 }
 
 export function openItem(title: string): Promise<void> {
@@ -73,10 +53,22 @@ export async function openPerson(name: string): Promise<void> {
   await pressButton(name);
 }
 
-/** Presses twice before the asynchronous work of the first press can start. */
-export async function doublePressButton(name: string): Promise<void> {
-  const button = getButton(name);
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await waitUntilSettled();
+export function searchItems(text: string): Promise<void> {
+  return enterText('Search things, people, notes', text);
+}
+
+/** Opens the editor and fills in its required fields. */
+export async function fillNewItem(
+  title: string,
+  personName: string,
+): Promise<void> {
+  await pressButton('Add item');
+  await enterText('What is it?', title);
+  await enterText('Who has it?', personName);
+}
+
+/** Completes the purchase on the open paywall and closes it. */
+export async function buyPro(): Promise<void> {
+  await pressButton('Unlock Pro · $4.99');
+  await pressButton('Continue');
 }

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { addItem } from '../../test/builders';
-import { launchApp, pressButton } from '../../test/renderApp';
-import { getHeading, listRowTitles } from '../../test/screenActions';
+import { launchApp } from '../../test/renderApp';
+import { pressButton } from '../../test/screenActions';
+import { getHeading, listRowTitles } from '../../test/screenQueries';
 import { createTestDependencies } from '../../test/testDependencies';
 import { AppError } from '../domain/errors';
 
-test('leads from the welcome screen to the empty Lent list', async () => {
+test('navigates from the welcome screen to the empty Lent list', async () => {
   await launchApp(await createTestDependencies());
   expect(screen.getByText('Stays on this phone')).toBeOnTheScreen();
 

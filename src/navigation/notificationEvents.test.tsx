@@ -1,18 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { addItem } from '../../test/builders';
+import { triggerEvent } from '../../test/fakeTimers';
+import { renderApp, renderAppWithItems } from '../../test/renderApp';
 import {
   enterText,
+  openItem,
   openTab,
   pressButton,
-  renderApp,
-  triggerEvent,
-} from '../../test/renderApp';
-import {
-  getHeading,
-  listRowTitles,
-  openItem,
-  renderAppWithItems,
+  searchItems,
 } from '../../test/screenActions';
+import { getHeading, listRowTitles } from '../../test/screenQueries';
 import { createTestDependencies } from '../../test/testDependencies';
 import type { NotificationEvent } from '../types/notifier';
 
@@ -136,7 +133,7 @@ describe('a tap on a summary', () => {
 
   test('opens the unfiltered list from another tab', async () => {
     const deliverEvent = await renderWithNotifier();
-    await enterText('Search things, people, notes', 'tent');
+    await searchItems('tent');
     await openTab('People');
 
     await deliverEvent(SUMMARY_TAP);

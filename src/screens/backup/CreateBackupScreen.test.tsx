@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { addItem, buildPickedPhoto } from '../../../test/builders';
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../../../test/renderApp';
+import { advanceTime } from '../../../test/fakeTimers';
+import { renderApp } from '../../../test/renderApp';
+import { openTab, pressButton } from '../../../test/screenActions';
 import {
   createTestDependencies,
   type TestDependencies,
@@ -13,7 +10,7 @@ import {
 
 const READ_DELAY_MS = 5000;
 
-async function createPhoneWithPhoto() {
+async function createDependenciesWithPhoto() {
   const dependencies = await createTestDependencies({ isPro: true });
   const item = await addItem(dependencies, {
     photo: buildPickedPhoto(dependencies),
@@ -28,7 +25,7 @@ async function openScreen(dependencies: TestDependencies) {
 }
 
 test('shares a JSON file named after the day', async () => {
-  const { dependencies } = await createPhoneWithPhoto();
+  const { dependencies } = await createDependenciesWithPhoto();
   await openScreen(dependencies);
 
   await pressButton('Create backup');
@@ -42,7 +39,7 @@ test('shares a JSON file named after the day', async () => {
 });
 
 test('shows the date of the last backup in Settings', async () => {
-  const { dependencies } = await createPhoneWithPhoto();
+  const { dependencies } = await createDependenciesWithPhoto();
   await openScreen(dependencies);
 
   await pressButton('Create backup');
@@ -52,7 +49,7 @@ test('shows the date of the last backup in Settings', async () => {
 });
 
 test('offers the share sheet again after it was dismissed', async () => {
-  const { dependencies } = await createPhoneWithPhoto();
+  const { dependencies } = await createDependenciesWithPhoto();
   dependencies.shareSheet.result = 'cancelled';
   await openScreen(dependencies);
   await pressButton('Create backup');
@@ -65,7 +62,7 @@ test('offers the share sheet again after it was dismissed', async () => {
 });
 
 test('names the item whose photo file is missing', async () => {
-  const { dependencies, item } = await createPhoneWithPhoto();
+  const { dependencies, item } = await createDependenciesWithPhoto();
   await dependencies.documentFiles.deleteFile(item.photoPath!);
   await openScreen(dependencies);
 
@@ -79,7 +76,7 @@ test('names the item whose photo file is missing', async () => {
 });
 
 test('shares nothing after Cancel', async () => {
-  const { dependencies } = await createPhoneWithPhoto();
+  const { dependencies } = await createDependenciesWithPhoto();
   jest
     .spyOn(dependencies.documentFiles, 'readBase64')
     .mockImplementation(
@@ -96,17 +93,24 @@ test('shares nothing after Cancel', async () => {
   expect(dependencies.shareSheet.sharedFiles).toEqual([]);
 });
 
-test('explains a full disk and retries', async () => {
-  const { dependencies } = await createPhoneWithPhoto();
-  await openScreen(dependencies);
-  dependencies.disk.availableByteCount = 0;
-  dependencies.writeFaults.failWriteAt(1);
-  await pressButton('Create backup');
-  expect(screen.getByText(/^Your phone is out of storage/)).toBeOnTheScreen();
+describe('on a full disk', () => {
+  beforeEach(async () => {
+    const { dependencies } = await createDependenciesWithPhoto();
+    await openScreen(dependencies);
+    dependencies.disk.availableByteCount = 0;
+    dependencies.writeFaults.failWriteAt(1);
+    await pressButton('Create backup');
+  });
 
-  await pressButton('Retry');
+  test('shows the storage error', () => {
+    expect(screen.getByText(/^Your phone is out of storage/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Backup created')).toBeOnTheScreen();
+  test('creates the backup on Retry', async () => {
+    await pressButton('Retry');
+
+    expect(screen.getByText('Backup created')).toBeOnTheScreen();
+  });
 });
 
 test('shows an empty state on a phone without records', async () => {

@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { BACKUP_PHOTO_BASE64, buildBackupText } from '../../../test/backups';
 import { addItem, buildPickedPhoto } from '../../../test/builders';
-import {
-  advanceTime,
-  enterText,
-  launchApp,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../../../test/renderApp';
-import { listRowTitles } from '../../../test/screenActions';
+import { advanceTime } from '../../../test/fakeTimers';
+import { launchApp, renderApp } from '../../../test/renderApp';
+import { openTab, pressButton, searchItems } from '../../../test/screenActions';
+import { getButton, listRowTitles } from '../../../test/screenQueries';
 import { listPhotoFiles, readStoredData } from '../../../test/storedData';
 import {
   createTestDependencies,
@@ -22,7 +17,7 @@ const BACKUP_TEXT = buildBackupText({
 });
 const COPY_DELAY_MS = 5000;
 
-async function createPhoneWithDrill() {
+async function createDependenciesWithItem() {
   const dependencies = await createTestDependencies();
   await addItem(dependencies);
   return dependencies;
@@ -71,16 +66,14 @@ test('restores people, items, custom categories and photos after a reinstall', a
   await pressButton('Restore');
   await pressButton('Done');
 
-  expect(
-    screen.getByRole('button', { name: /^Tent, Lent to Sam/ }),
-  ).toBeOnTheScreen();
+  expect(getButton(/^Tent, Lent to Sam/)).toBeOnTheScreen();
   expect(await readStoredData(newInstall)).toEqual(
     await readStoredData(oldInstall),
   );
 });
 
 test('shows an error for a corrupted file and leaves the data unchanged', async () => {
-  const dependencies = await createPhoneWithDrill();
+  const dependencies = await createDependenciesWithItem();
   const oldData = await readStoredData(dependencies);
 
   await chooseFileFromSettings(dependencies, BACKUP_TEXT.slice(0, 200));
@@ -90,7 +83,7 @@ test('shows an error for a corrupted file and leaves the data unchanged', async 
 });
 
 test('previews another file after a failure', async () => {
-  const dependencies = await createPhoneWithDrill();
+  const dependencies = await createDependenciesWithItem();
   await chooseFileFromSettings(dependencies, 'Shopping list');
 
   dependencies.documentPicker.selectDocument('backup.json', BACKUP_TEXT);
@@ -100,17 +93,17 @@ test('previews another file after a failure', async () => {
 });
 
 test('lists the local and the restored items after Merge', async () => {
-  await chooseFileFromSettings(await createPhoneWithDrill());
+  await chooseFileFromSettings(await createDependenciesWithItem());
 
   await pressButton('Merge');
   await pressButton('Done');
 
-  expect(screen.getByRole('button', { name: /^Drill/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Ladder/ })).toBeOnTheScreen();
+  expect(getButton(/^Drill/)).toBeOnTheScreen();
+  expect(getButton(/^Ladder/)).toBeOnTheScreen();
 });
 
 test('says what Replace removes', async () => {
-  await chooseFileFromSettings(await createPhoneWithDrill());
+  await chooseFileFromSettings(await createDependenciesWithItem());
 
   await pressButton('Replace');
 
@@ -127,7 +120,7 @@ test.each([
 ])(
   'after "%s" in the Replace dialog, the only item is %s',
   async (buttonName, title) => {
-    const dependencies = await createPhoneWithDrill();
+    const dependencies = await createDependenciesWithItem();
     await chooseFileFromSettings(dependencies);
 
     await pressButton('Replace');
@@ -140,7 +133,7 @@ test.each([
 );
 
 test('returns to the start when validation is cancelled', async () => {
-  const dependencies = await createPhoneWithDrill();
+  const dependencies = await createDependenciesWithItem();
   const { copyToCache } = dependencies.documentPicker;
   dependencies.documentPicker.copyToCache = async (document, cachePath) => {
     await new Promise<void>(resolve => setTimeout(resolve, COPY_DELAY_MS));
@@ -151,13 +144,11 @@ test('returns to the start when validation is cancelled', async () => {
   await pressButton('Cancel');
   await advanceTime(COPY_DELAY_MS);
 
-  expect(
-    screen.getByRole('button', { name: 'Choose a file' }),
-  ).toBeOnTheScreen();
+  expect(getButton('Choose a file')).toBeOnTheScreen();
 });
 
 test('deletes the staged photos when the user leaves the preview', async () => {
-  const dependencies = await createPhoneWithDrill();
+  const dependencies = await createDependenciesWithItem();
   await chooseFileFromSettings(dependencies);
   expect(await listPhotoFiles(dependencies)).toHaveLength(1);
 
@@ -167,7 +158,7 @@ test('deletes the staged photos when the user leaves the preview', async () => {
 });
 
 test('deletes the staged photos when the user chooses another file', async () => {
-  const dependencies = await createPhoneWithDrill();
+  const dependencies = await createDependenciesWithItem();
   await chooseFileFromSettings(dependencies);
 
   dependencies.documentPicker.selectDocument('other.json', buildBackupText());
@@ -177,10 +168,10 @@ test('deletes the staged photos when the user chooses another file', async () =>
 });
 
 test('clears a search that would hide the restored items', async () => {
-  const dependencies = await createPhoneWithDrill();
+  const dependencies = await createDependenciesWithItem();
   dependencies.documentPicker.selectDocument('backup.json', BACKUP_TEXT);
   await renderApp(dependencies);
-  await enterText('Search things, people, notes', 'drill');
+  await searchItems('drill');
   await openTab('Settings');
   await pressButton('Restore backup');
   await pressButton('Choose a file');

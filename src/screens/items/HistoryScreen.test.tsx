@@ -1,17 +1,16 @@
 import { addItem } from '../../../test/builders';
+import { renderApp, renderAppWithItems } from '../../../test/renderApp';
 import {
-  enterText,
+  openItem,
   pressButton,
-  renderApp,
+  searchItems,
   selectOption,
-} from '../../../test/renderApp';
+} from '../../../test/screenActions';
 import {
   getHeading,
   listRowLabels,
   listRowTitles,
-  openItem,
-  renderAppWithItems,
-} from '../../../test/screenActions';
+} from '../../../test/screenQueries';
 import { createTestDependencies } from '../../../test/testDependencies';
 import { markItemsReturned } from '../../services/items/returns';
 
@@ -38,7 +37,7 @@ test('is empty while every item is active', async () => {
 test('finds a returned item by search', async () => {
   await openHistory();
 
-  await enterText('Search things, people, notes', 'tent');
+  await searchItems('tent');
 
   expect(listRowLabels()).toEqual(['Tent, Lent to Sam, 9 days, back 10 Mar']);
 });

@@ -1,24 +1,23 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import type { DraftValues } from '../../../test/builders';
-import { addItem, buildPickedPhoto } from '../../../test/builders';
+import { advanceTime, triggerEvent } from '../../../test/fakeTimers';
 import {
-  advanceTime,
-  pressButton,
-  renderApp,
-  selectOption,
-  triggerEvent,
+  renderAppWithItems,
+  renderAppWithPhotoItem,
 } from '../../../test/renderApp';
 import {
   doublePressButton,
+  openItem,
+  openPerson,
+  pressButton,
+  selectOption,
+} from '../../../test/screenActions';
+import {
   getButton,
   getHeading,
   listRowTitles,
-  openItem,
-  openPerson,
-  renderAppWithItems,
-} from '../../../test/screenActions';
-import { createTestDependencies } from '../../../test/testDependencies';
+} from '../../../test/screenQueries';
 import * as deletedState from '../../components/common/DeletedState';
 
 async function openDrill(values: DraftValues = {}) {
@@ -30,9 +29,7 @@ async function openDrill(values: DraftValues = {}) {
 }
 
 test('opens the photo full screen', async () => {
-  const dependencies = await createTestDependencies();
-  await addItem(dependencies, { photo: buildPickedPhoto(dependencies) });
-  await renderApp(dependencies);
+  await renderAppWithPhotoItem({ title: 'Drill' });
   await openItem('Drill');
 
   await pressButton('View photo');
@@ -41,12 +38,19 @@ test('opens the photo full screen', async () => {
 });
 
 describe('Returned', () => {
-  test('leads back to the list and announces the toast', async () => {
+  test('navigates back to the list', async () => {
     await openDrill();
 
     await pressButton('Returned');
 
     expect(getHeading('Everything is back')).toBeOnTheScreen();
+  });
+
+  test('announces its toast to screen readers', async () => {
+    await openDrill();
+
+    await pressButton('Returned');
+
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Drill is back',
     );
@@ -94,7 +98,7 @@ describe('Returned', () => {
 });
 
 describe('Delete', () => {
-  test('removes the item without a flash of the deleted state', async () => {
+  test('removes the item without rendering the deleted state', async () => {
     const renderDeletedState = jest.spyOn(deletedState, 'DeletedState');
     await openDrill();
     await pressButton('Delete');

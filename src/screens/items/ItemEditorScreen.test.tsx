@@ -1,28 +1,23 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
 import { buildJpegBytes } from '../../../test/builders';
+import { triggerEvent } from '../../../test/fakeTimers';
+import { renderAppWithItems } from '../../../test/renderApp';
 import {
+  doublePressButton,
   enterText,
+  fillNewItem,
   openTab,
   pressButton,
   selectOption,
-  triggerEvent,
-} from '../../../test/renderApp';
+} from '../../../test/screenActions';
 import {
-  doublePressButton,
   getFocusedInputLabel,
   getHeading,
   listRowLabels,
   listRowTitles,
-  renderAppWithItems,
-} from '../../../test/screenActions';
+} from '../../../test/screenQueries';
 import { listPhotoFiles } from '../../../test/storedData';
-
-async function enterLoan(title: string, personName: string) {
-  await pressButton('Add item');
-  await enterText('What is it?', title);
-  await enterText('Who has it?', personName);
-}
 
 describe('saving', () => {
   test('lists a new loan with its day count and due date', async () => {
@@ -34,7 +29,7 @@ describe('saving', () => {
       uri: dependencies.addTemporaryFile(buildJpegBytes()),
     };
 
-    await enterLoan('Drill', 'Sam');
+    await fillNewItem('Drill', 'Sam');
     await pressButton('Add photo');
     await pressButton('Take a photo');
     await selectOption('Tools');
@@ -59,7 +54,7 @@ describe('saving', () => {
 
   test('opens the list of the saved direction', async () => {
     await renderAppWithItems([]);
-    await enterLoan('Tent', 'Ada');
+    await fillNewItem('Tent', 'Ada');
 
     await selectOption('I borrowed');
     await pressButton('Save');
@@ -69,7 +64,7 @@ describe('saving', () => {
 
   test('saves once on a double tap', async () => {
     const { systemUi } = await renderAppWithItems([]);
-    await enterLoan('Drill', 'Sam');
+    await fillNewItem('Drill', 'Sam');
 
     await doublePressButton('Save');
 
@@ -93,7 +88,7 @@ describe('saving', () => {
 
   test('blurs the current input and focuses the invalid one', async () => {
     await renderAppWithItems([]);
-    await enterLoan('Drill', '');
+    await fillNewItem('Drill', '');
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
     await pressButton('Save');
@@ -104,7 +99,7 @@ describe('saving', () => {
 
   test('keeps the draft for another attempt after a failed save', async () => {
     const { writeFaults } = await renderAppWithItems([]);
-    await enterLoan('Drill', 'Sam');
+    await fillNewItem('Drill', 'Sam');
     writeFaults.failWriteAt(0);
     await pressButton('Save');
     expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
@@ -118,7 +113,7 @@ describe('saving', () => {
 describe('"Save and add another"', () => {
   beforeEach(async () => {
     await renderAppWithItems([]);
-    await enterLoan('Drill', 'Sam');
+    await fillNewItem('Drill', 'Sam');
     await selectOption('1 week');
     await pressButton('Save and add another');
   });
@@ -145,7 +140,7 @@ describe('"Save and add another"', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  test('closes the untouched next item without a question', async () => {
+  test('closes the untouched next item without a confirmation', async () => {
     await pressButton('Cancel');
 
     expect(listRowTitles()).toEqual(['Drill']);
@@ -162,7 +157,7 @@ describe('"Save and add another"', () => {
 describe('leaving', () => {
   test('keeps the draft on "Keep editing"', async () => {
     await renderAppWithItems([]);
-    await enterLoan('Drill', 'Sam');
+    await fillNewItem('Drill', 'Sam');
 
     await pressButton('Cancel');
     await pressButton('Keep editing');
@@ -172,7 +167,7 @@ describe('leaving', () => {
 
   test('saves nothing on "Discard"', async () => {
     await renderAppWithItems([]);
-    await enterLoan('Drill', 'Sam');
+    await fillNewItem('Drill', 'Sam');
 
     await pressButton('Cancel');
     await pressButton('Discard');
@@ -184,7 +179,7 @@ describe('leaving', () => {
     const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderAppWithItems([]);
     const [, handleNavigatorBack] = addBackListener.mock.calls[0]!;
-    await enterLoan('Drill', 'Sam');
+    await fillNewItem('Drill', 'Sam');
 
     await triggerEvent(() =>
       handleNavigatorBack({ type: 'hardwareBackPress', timeStamp: 0 }),
@@ -195,7 +190,7 @@ describe('leaving', () => {
 
   test('closes only the calendar on Android Back', async () => {
     const { device } = await renderAppWithItems([]);
-    await enterLoan('Drill', 'Sam');
+    await fillNewItem('Drill', 'Sam');
     await selectOption('Pick a due date');
 
     await triggerEvent(device.pressBackButton);

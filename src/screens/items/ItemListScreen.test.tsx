@@ -7,21 +7,22 @@ import {
 import { addItems } from '../../../test/builders';
 import {
   advanceTime,
-  openTab,
-  pressButton,
-  renderApp,
-  selectOption,
   triggerEvent,
   waitUntilSettled,
-} from '../../../test/renderApp';
+} from '../../../test/fakeTimers';
+import { renderApp, renderAppWithItems } from '../../../test/renderApp';
+import {
+  openItem,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../../../test/screenActions';
 import {
   getButton,
   getHeading,
   listRowLabels,
   listRowTitles,
-  openItem,
-  renderAppWithItems,
-} from '../../../test/screenActions';
+} from '../../../test/screenQueries';
 import { createTestDependencies } from '../../../test/testDependencies';
 import { setTimeZone } from '../../../test/timeZone';
 import { LIGHT_COLORS } from '../../constants/colors';

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressButton, selectOption } from '../../../test/renderApp';
+import { renderAppWithItems } from '../../../test/renderApp';
 import {
-  getButton,
-  listRowTitles,
+  enterText,
   openItem,
   openPerson,
-  renderAppWithItems,
+  pressButton,
+  selectOption,
 } from '../../../test/screenActions';
+import { getButton, listRowTitles } from '../../../test/screenQueries';
 
 const CASH = { title: 'Cash', categoryId: 'money', amountText: '60' };
 
@@ -56,7 +57,7 @@ describe('amount field', () => {
     );
   });
 
-  test('clears the error when the currency changes to one that fits', async () => {
+  test('clears the error when the currency changes to one with enough decimals', async () => {
     await saveMoneyLoan('1,2345');
     await enterText('Amount', '0,125');
     expect(screen.getByRole('alert')).toBeOnTheScreen();
@@ -124,7 +125,7 @@ describe('repayments', () => {
   });
 });
 
-test('leaves two of six chairs after four come back', async () => {
+test('shows the outstanding quantity in the row after a partial return', async () => {
   await renderAppWithItems([{ title: 'Chairs', quantityText: '6' }]);
   await openItem('Chairs');
 

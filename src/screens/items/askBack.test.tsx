@@ -1,17 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import {
-  enterText,
-  pressButton,
-  selectOption,
-  triggerEvent,
-} from '../../../test/renderApp';
+import { triggerEvent } from '../../../test/fakeTimers';
+import { renderAppWithItems } from '../../../test/renderApp';
 import {
   doublePressButton,
-  getButton,
-  getHeading,
+  enterText,
   openItem,
-  renderAppWithItems,
+  pressButton,
+  selectOption,
 } from '../../../test/screenActions';
+import { getButton, getHeading } from '../../../test/screenQueries';
 
 const FRIENDLY_TEXT =
   'Hi Sam, hope all is well! Could I have my Drill back? I lent it on 1 Mar. Thanks!';
@@ -60,7 +57,7 @@ describe('messengers', () => {
     expect(screen.getByText('Message copied')).toBeOnTheScreen();
   });
 
-  test('copies the text and says so when the messenger is missing', async () => {
+  test('falls back to the clipboard when the messenger is missing', async () => {
     const { clipboard, linkOpener } = await openRequest();
     linkOpener.handledSchemes = ['https', 'sms'];
 

@@ -1,33 +1,29 @@
 import { screen } from '@testing-library/react-native';
-import { addItem, buildPickedPhoto } from '../../../test/builders';
 import {
-  enterText,
-  pressButton,
-  renderApp,
-  selectOption,
+  renderAppWithItems,
+  renderAppWithPhotoItem,
 } from '../../../test/renderApp';
 import {
   doublePressButton,
+  enterText,
+  fillNewItem,
+  openItem,
+  openPerson,
+  pressButton,
+  selectOption,
+} from '../../../test/screenActions';
+import {
   getButton,
   getFocusedInputLabel,
   getHeading,
   listRowTitles,
-  openItem,
-  openPerson,
-  renderAppWithItems,
-} from '../../../test/screenActions';
+} from '../../../test/screenQueries';
 import { listPhotoFiles } from '../../../test/storedData';
-import { createTestDependencies } from '../../../test/testDependencies';
 import * as choiceGrid from '../../components/common/ChoiceGrid';
 
 describe('title suggestions', () => {
-  test('brings the category and photo of an earlier item', async () => {
-    const dependencies = await createTestDependencies();
-    await addItem(dependencies, {
-      categoryId: 'tools',
-      photo: buildPickedPhoto(dependencies),
-    });
-    await renderApp(dependencies);
+  test('copies the category and photo of an earlier item', async () => {
+    await renderAppWithPhotoItem({ title: 'Drill', categoryId: 'tools' });
     await pressButton('Add item');
 
     await enterText('What is it?', 'dr');
@@ -65,7 +61,7 @@ describe('person', () => {
     expect(screen.getByRole('radio', { name: 'Sam' })).toBeChecked();
   });
 
-  test('adds a namesake and tells the two apart', async () => {
+  test('numbers the chips of two people with the same name', async () => {
     await openEditorWithKnownPerson();
 
     await enterText('Who has it?', 'Sam');
@@ -127,9 +123,7 @@ describe('photo', () => {
   });
 
   test('removes the photo of a saved item', async () => {
-    const dependencies = await createTestDependencies();
-    await addItem(dependencies, { photo: buildPickedPhoto(dependencies) });
-    await renderApp(dependencies);
+    const dependencies = await renderAppWithPhotoItem({ title: 'Drill' });
     await openItem('Drill');
     await pressButton('Edit');
 
@@ -163,7 +157,7 @@ describe('dates', () => {
     ).toBeDisabled();
   });
 
-  test('says when the reminder of the due date has passed', async () => {
+  test('shows a hint when the reminder of the due date has passed', async () => {
     await selectOption('Pick a due date');
     await selectOption('Wednesday 10 March 2027');
 
@@ -176,9 +170,7 @@ describe('dates', () => {
 test('renders no category tile while typing continues', async () => {
   const renderGrid = jest.spyOn(choiceGrid, 'ChoiceGrid');
   await renderAppWithItems([]);
-  await pressButton('Add item');
-  await enterText('What is it?', 'T');
-  await enterText('Who has it?', 'S');
+  await fillNewItem('T', 'S');
   renderGrid.mockClear();
 
   await enterText('What is it?', 'Te');

@@ -1,20 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { addItem } from '../../../test/builders';
+import { renderApp, renderAppWithItems } from '../../../test/renderApp';
 import {
   enterText,
+  fillNewItem,
+  openItem,
+  openPerson,
   openTab,
   pressButton,
-  renderApp,
+  searchItems,
   selectOption,
-} from '../../../test/renderApp';
+} from '../../../test/screenActions';
 import {
   getButton,
   getHeading,
   listRowTitles,
-  openItem,
-  openPerson,
-  renderAppWithItems,
-} from '../../../test/screenActions';
+} from '../../../test/screenQueries';
 import { createTestDependencies } from '../../../test/testDependencies';
 import * as itemRowText from '../../i18n/itemRowText';
 import { saveCategory } from '../../services/categories';
@@ -39,10 +40,6 @@ const ITEMS = [
     dueDate: '2027-03-13',
   },
 ];
-
-function searchItems(text: string) {
-  return enterText('Search things, people, notes', text);
-}
 
 async function selectFilter(filterName: string, optionName: string) {
   await pressButton(filterName);
@@ -192,9 +189,7 @@ describe('row renders', () => {
   });
 
   test('renders no row while typing in the editor', async () => {
-    await pressButton('Add item');
-    await enterText('What is it?', 'Tent');
-    await enterText('Who has it?', 'Sam');
+    await fillNewItem('Tent', 'Sam');
 
     expect(describeItemRow).not.toHaveBeenCalled();
   });

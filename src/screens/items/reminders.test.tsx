@@ -1,26 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { addItem } from '../../../test/builders';
+import { triggerEvent } from '../../../test/fakeTimers';
+import { renderApp, renderAppWithItems } from '../../../test/renderApp';
 import {
-  enterText,
+  fillNewItem,
+  openItem,
   pressButton,
-  renderApp,
   selectOption,
   toggleSwitch,
-  triggerEvent,
-} from '../../../test/renderApp';
-import {
-  listRowTitles,
-  openItem,
-  renderAppWithItems,
 } from '../../../test/screenActions';
+import { listRowTitles } from '../../../test/screenQueries';
 import { createTestDependencies } from '../../../test/testDependencies';
 
 const OFF_BANNER = /^Reminders are off/;
 
 async function saveLoanDueTomorrow() {
-  await pressButton('Add item');
-  await enterText('What is it?', 'Drill');
-  await enterText('Who has it?', 'Sam');
+  await fillNewItem('Drill', 'Sam');
   await selectOption('Pick a due date');
   await selectOption('Thursday 11 March 2027');
   await toggleSwitch('Remind again after 3 days');

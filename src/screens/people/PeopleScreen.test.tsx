@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, openTab, pressButton } from '../../../test/renderApp';
+import { renderAppWithItems } from '../../../test/renderApp';
+import { enterText, openTab, pressButton } from '../../../test/screenActions';
 import {
   getButton,
   getFocusedInputLabel,
   getHeading,
-  renderAppWithItems,
-} from '../../../test/screenActions';
+} from '../../../test/screenQueries';
 
 async function openEmptyPersonForm() {
   const dependencies = await renderAppWithItems([{ personName: 'Sam' }]);
@@ -56,7 +56,7 @@ test('lists a typed person even after a search for another', async () => {
   expect(getButton('Ada, Nothing out')).toBeOnTheScreen();
 });
 
-test('points out a namesake', async () => {
+test('shows a hint for a duplicate name', async () => {
   await openEmptyPersonForm();
 
   await enterText('Name', 'Sam');

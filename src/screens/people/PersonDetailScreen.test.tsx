@@ -1,16 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressButton } from '../../../test/renderApp';
+import { renderAppWithItems } from '../../../test/renderApp';
 import {
   doublePressButton,
+  enterText,
+  openPerson,
+  pressButton,
+} from '../../../test/screenActions';
+import {
   getHeading,
   listRowLabels,
   listRowTitles,
-  openPerson,
-  renderAppWithItems,
-} from '../../../test/screenActions';
+} from '../../../test/screenQueries';
 import * as deletedState from '../../components/common/DeletedState';
 
-async function openSam() {
+async function openPersonWithItems() {
   await renderAppWithItems([
     { title: 'Drill', direction: 'lent' },
     { title: 'Tent', direction: 'borrowed' },
@@ -18,13 +21,18 @@ async function openSam() {
   await openPerson('Sam');
 }
 
-test('lists both directions and explains an empty section', async () => {
-  await openSam();
+test('lists the items of both directions', async () => {
+  await openPersonWithItems();
 
   expect(listRowLabels()).toEqual([
     'Drill, Lent to Sam, 9 days',
     'Tent, Borrowed from Sam, 9 days',
   ]);
+});
+
+test('explains an empty section', async () => {
+  await openPersonWithItems();
+
   expect(screen.getByText('Nothing has been returned yet.')).toBeOnTheScreen();
 });
 
@@ -55,7 +63,7 @@ test('asks for all lent items in one message to the saved number', async () => {
 });
 
 test('adds an item for the person and returns to them', async () => {
-  await openSam();
+  await openPersonWithItems();
 
   await pressButton('Add item');
   await enterText('What is it?', 'Ladder');
@@ -66,7 +74,7 @@ test('adds an item for the person and returns to them', async () => {
 
 describe('Return all', () => {
   test('marks the items of both directions returned', async () => {
-    await openSam();
+    await openPersonWithItems();
 
     await pressButton('Return all');
 
@@ -75,7 +83,7 @@ describe('Return all', () => {
   });
 
   test('is reversed by Undo, even after a double tap', async () => {
-    await openSam();
+    await openPersonWithItems();
     await doublePressButton('Return all');
 
     await pressButton('Undo');
@@ -88,7 +96,7 @@ describe('Return all', () => {
 
 describe('Delete', () => {
   test('is blocked with an explanation while items are active', async () => {
-    await openSam();
+    await openPersonWithItems();
 
     await pressButton('Delete');
 
@@ -100,7 +108,7 @@ describe('Delete', () => {
   });
 
   test('names the number of history entries that it removes', async () => {
-    await openSam();
+    await openPersonWithItems();
     await pressButton('Return all');
 
     await pressButton('Delete');
@@ -110,9 +118,9 @@ describe('Delete', () => {
     ).toBeOnTheScreen();
   });
 
-  test('removes the person without a flash of the deleted state', async () => {
+  test('removes the person without rendering the deleted state', async () => {
     const renderDeletedState = jest.spyOn(deletedState, 'DeletedState');
-    await openSam();
+    await openPersonWithItems();
     await pressButton('Return all');
 
     await pressButton('Delete');

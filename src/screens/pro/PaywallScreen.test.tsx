@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import type { StoreConfiguration } from '../../../test/fakeBilling';
+import { advanceTime, triggerEvent } from '../../../test/fakeTimers';
+import { renderApp, renderAppWithItems } from '../../../test/renderApp';
 import {
-  advanceTime,
+  buyPro,
+  doublePressButton,
   openTab,
   pressButton,
-  renderApp,
-  triggerEvent,
-} from '../../../test/renderApp';
-import {
-  doublePressButton,
-  getButton,
-  getHeading,
-  renderAppWithItems,
 } from '../../../test/screenActions';
+import { getButton, getHeading } from '../../../test/screenQueries';
 import { createTestDependencies } from '../../../test/testDependencies';
 
 const UNLOCK_LABEL = 'Unlock Pro · $4.99';
@@ -40,7 +36,7 @@ describe('price', () => {
     expect(getButton(UNLOCK_LABEL)).toBeOnTheScreen();
   });
 
-  test('reports a slow store and offers Cancel', async () => {
+  test('reports a slow store', async () => {
     await openPaywall({ delayMs: 10_000 });
 
     await advanceTime(3000);
@@ -48,7 +44,14 @@ describe('price', () => {
     expect(
       screen.getByText('The store is taking longer than usual.'),
     ).toBeOnTheScreen();
+  });
+
+  test('closes the paywall on Cancel while the store is slow', async () => {
+    await openPaywall({ delayMs: 10_000 });
+    await advanceTime(3000);
+
     await pressButton('Cancel');
+
     expect(getHeading('Settings')).toBeOnTheScreen();
   });
 
@@ -67,8 +70,7 @@ describe('purchase', () => {
   test('shows Pro in Settings after a success', async () => {
     await openPaywall();
 
-    await pressButton(UNLOCK_LABEL);
-    await pressButton('Continue');
+    await buyPro();
 
     expect(screen.getByText('Unlocked. Thank you!')).toBeOnTheScreen();
   });

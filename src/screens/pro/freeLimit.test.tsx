@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { addItems } from '../../../test/builders';
+import { triggerEvent } from '../../../test/fakeTimers';
+import { renderApp, renderAppWithItems } from '../../../test/renderApp';
 import {
-  enterText,
-  pressButton,
-  renderApp,
-  selectOption,
-  triggerEvent,
-} from '../../../test/renderApp';
-import {
+  buyPro,
   doublePressButton,
+  enterText,
+  openItem,
+  pressButton,
+  selectOption,
+} from '../../../test/screenActions';
+import {
   getButton,
   getHeading,
   listRowTitles,
-  openItem,
-  renderAppWithItems,
-} from '../../../test/screenActions';
+} from '../../../test/screenQueries';
 import { readStoredData } from '../../../test/storedData';
 import { createTestDependencies } from '../../../test/testDependencies';
 import { setProStatus } from '../../db/settingsRepository';
@@ -42,11 +42,6 @@ async function saveTent() {
 async function returnFirstItem() {
   await openItem('Item 1');
   await pressButton('Returned');
-}
-
-async function buyPro() {
-  await pressButton('Unlock Pro · $4.99');
-  await pressButton('Continue');
 }
 
 describe('summary card', () => {

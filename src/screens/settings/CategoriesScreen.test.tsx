@@ -1,17 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { addItems } from '../../../test/builders';
+import { renderApp, renderAppWithItems } from '../../../test/renderApp';
 import {
+  buyPro,
   enterText,
   openTab,
   pressButton,
-  renderApp,
   selectOption,
-} from '../../../test/renderApp';
-import {
-  getButton,
-  getHeading,
-  renderAppWithItems,
 } from '../../../test/screenActions';
+import { getButton, getHeading } from '../../../test/screenQueries';
 import { createTestDependencies } from '../../../test/testDependencies';
 import { saveCategory } from '../../services/categories';
 
@@ -48,8 +45,7 @@ test('opens for a free user only after the purchase', async () => {
     screen.getByText('Your own categories are part of Pro.'),
   ).toBeOnTheScreen();
 
-  await pressButton('Unlock Pro · $4.99');
-  await pressButton('Continue');
+  await buyPro();
 
   expect(getHeading('Categories')).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressButton, selectOption } from '../../../test/renderApp';
+import { renderAppWithItems } from '../../../test/renderApp';
 import {
-  getButton,
-  getHeading,
   openItem,
-  renderAppWithItems,
+  openTab,
+  pressButton,
+  selectOption,
 } from '../../../test/screenActions';
+import { getButton, getHeading } from '../../../test/screenQueries';
 import { DARK_COLORS } from '../../constants/colors';
 
 async function changeSetting(label: string, optionName: string) {

@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { addItem, addItems, buildPickedPhoto } from '../../../test/builders';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { addItems } from '../../../test/builders';
+import {
+  renderApp,
+  renderAppWithItems,
+  renderAppWithPhotoItem,
+} from '../../../test/renderApp';
 import {
   doublePressButton,
-  getButton,
   openItem,
   openPerson,
-  renderAppWithItems,
+  pressButton,
 } from '../../../test/screenActions';
+import { getButton } from '../../../test/screenQueries';
 import { createTestDependencies } from '../../../test/testDependencies';
 
 const DRILL = {
@@ -54,9 +58,7 @@ describe('item card', () => {
   });
 
   test('waits for the photo to load', async () => {
-    const dependencies = await createTestDependencies({ isPro: true });
-    await addItem(dependencies, { photo: buildPickedPhoto(dependencies) });
-    await renderApp(dependencies);
+    await renderAppWithPhotoItem({ title: 'Drill' }, { isPro: true });
     await openItem('Drill');
 
     await pressButton('Share as image');

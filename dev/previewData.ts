@@ -4,6 +4,7 @@ import { upsertItems } from '../src/db/itemRepository';
 import { upsertPeople } from '../src/db/personRepository';
 import { setProStatus } from '../src/db/settingsRepository';
 import { toCalendarDate } from '../src/domain/calendarDate';
+import { FALLBACK_CURRENCY } from '../src/domain/currencies';
 import { DATABASE_NAME } from '../src/platform/sqliteConnection';
 import type { SqlExecutor } from '../src/types/database';
 import type { Dependencies } from '../src/types/dependencies';
@@ -37,7 +38,10 @@ function buildDataSet({ clock, device }: Dependencies): DataSet {
     return buildLongestDataSet(today);
   }
   return pro
-    ? buildProSampleDataSet(today, device.getLocale().currencyCode ?? 'USD')
+    ? buildProSampleDataSet(
+        today,
+        device.getLocale().currencyCode ?? FALLBACK_CURRENCY,
+      )
     : buildFreeSampleDataSet(today);
 }
 

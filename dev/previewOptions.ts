@@ -49,19 +49,19 @@ const previewOptionsSchema = z.object({
 
 export type PreviewOptions = z.infer<typeof previewOptionsSchema>;
 
-/** A null value removes the parameter from the address. */
+/** A null value removes the parameter from the URL. */
 export type OptionChanges = Partial<
   Record<keyof PreviewOptions, string | null>
 >;
 
-/** Parses the address, which is the only store of the options. */
+/** Parses the URL, which is the only store of the options. */
 export function getOptions(): PreviewOptions {
   const parameters = new URLSearchParams(location.search);
   const result = previewOptionsSchema.safeParse(Object.fromEntries(parameters));
   if (!result.success) {
     const name = String(result.error.issues[0]?.path[0]);
     throw new Error(
-      `The address parameter ${name} has the invalid value "${parameters.get(name)}".`,
+      `The URL parameter ${name} has the invalid value "${parameters.get(name)}".`,
     );
   }
   return result.data;

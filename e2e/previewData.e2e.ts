@@ -1,5 +1,10 @@
 import { expect } from '@playwright/test';
-import { addItem, locateButton, locateItemRow } from './appActions';
+import {
+  addItem,
+  locateButton,
+  locateItemRow,
+  pressButton,
+} from './appActions';
 import { test } from './fixtures';
 import {
   locatePanel,
@@ -32,7 +37,7 @@ test('keeps a change to a sample item when a seeded page reloads', async ({
 }) => {
   await openPreview(page, { seed: 'sample' });
   await locateItemRow(page, 'Chess set').click();
-  await locateButton(page, 'Returned').click();
+  await pressButton(page, 'Returned');
   await locateButton(page, 'Undo').waitFor();
 
   await reloadPreview(page);

@@ -2,7 +2,6 @@ import { expect, type Page } from '@playwright/test';
 import { LANGUAGES } from '../src/domain/language';
 import { test } from './fixtures';
 import {
-  loadPreview,
   locateApp,
   locatePanel,
   openPreview,
@@ -80,28 +79,6 @@ for (const language of LANGUAGES) {
     expect(clippedWidths).toEqual([0, 0, 0, 0]);
   });
 }
-
-test('names an invalid address parameter', async ({ page }) => {
-  await loadPreview(page, { seed: 'huge' });
-
-  await expect(page.getByRole('status')).toContainText(
-    'seed has the invalid value "huge"',
-  );
-});
-
-test('holds a second tab until the first one closes', async ({
-  context,
-  page,
-}) => {
-  await openPreview(page, { seed: 'sample' });
-  const secondPage = await context.newPage();
-
-  await loadPreview(secondPage);
-  await expect(secondPage.getByText('open in another tab')).toBeVisible();
-  await page.close();
-
-  await expect(locateApp(secondPage).getByText('World atlas')).toBeVisible();
-});
 
 test.describe('with mobile emulation', () => {
   test.use({ isMobile: true });

@@ -9,7 +9,7 @@ export const WIDE_VIEWPORT = { width: 1280, height: 920 };
 export const LAUNCH_TIMEOUT_MS = 300_000;
 const BUNDLING_ERROR_STATUS = 500;
 
-/** The address parameters that dev/previewOptions.ts declares. */
+/** The URL parameters that dev/previewOptions.ts declares. */
 export type PreviewParameters = Record<string, string>;
 
 async function waitForLaunch(page: Page): Promise<void> {

@@ -5,7 +5,9 @@ import {
   downloadFile,
   locateButton,
   locateItemRow,
+  openTab,
   pressButton,
+  pressRow,
 } from './appActions';
 import { test } from './fixtures';
 import {
@@ -88,7 +90,7 @@ test('unlocks Pro when the panel approves a pending purchase', async ({
   page,
 }) => {
   await openPreview(page, { seed: 'sample', store: 'pending' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await pressButton(page, 'Buy Pro');
   await pressButton(page, 'Unlock Pro · $4.99');
   await page.getByText('waiting for approval').waitFor();
@@ -112,8 +114,8 @@ test('restores the photos of a downloaded backup after a reset', async ({
   page,
 }) => {
   await openPreview(page, { seed: 'sample', pro: '1' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Create backup' }).click();
+  await openTab(page, 'Settings');
+  await pressRow(page, 'Create backup');
   const backupPath = await downloadFile(page, 'Create backup');
   await openPreview(page, { reset: '1' });
 

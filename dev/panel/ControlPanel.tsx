@@ -1,4 +1,5 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
+import { LANGUAGE_NAMES } from '../../src/i18n/languageNames';
 import { wideWindowQuery } from '../page';
 import { restartWithSeed } from '../previewData';
 import type { PreviewDependencies } from '../previewDependencies';
@@ -16,13 +17,6 @@ interface Props {
   dependencies: PreviewDependencies;
 }
 
-const LANGUAGE_LABELS = {
-  en: 'English',
-  ar: 'العربية',
-  fr: 'Français',
-  de: 'Deutsch',
-  es: 'Español',
-};
 const PERMISSION_LABELS = { allowed: 'Allowed', denied: 'Denied' };
 const MESSENGER_LABELS = {
   all: 'SMS, WhatsApp',
@@ -85,7 +79,7 @@ export function ControlPanel({
         <OptionSelect
           label="Language"
           name="language"
-          labelsByValue={LANGUAGE_LABELS}
+          labelsByValue={LANGUAGE_NAMES}
           onChange={restartWithOptions}
         />
         <OptionSelect

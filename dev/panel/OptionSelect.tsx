@@ -23,7 +23,7 @@ export function OptionSelect({
   const selectedValue = useSyncExternalStore(subscribeToOptions, () =>
     String(getOptions()[name]),
   );
-  // The address can hold a value that has no label, such as storeDelay=123.
+  // The URL can hold a value that has no label, such as storeDelay=123.
   const values = new Set([...Object.keys(labelsByValue), selectedValue]);
 
   return (

@@ -5,7 +5,7 @@ import type {
   ScheduledNotification,
 } from '../../src/types/notifier';
 
-export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
 type EventListener = (event: NotificationEvent) => Promise<void>;
 

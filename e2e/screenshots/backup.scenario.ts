@@ -27,6 +27,7 @@ test('create a backup', async ({ page, openApp, captureScreen }) => {
   await captureScreen('create-unshared');
   await updatePreviewParameters(page, { share: 'shared' });
   await downloadFile(page, 'Choose where it goes');
+  await page.getByRole('heading', { name: 'Backup created' }).waitFor();
   await captureScreen('create-shared');
 });
 
@@ -39,6 +40,7 @@ test('missing photo files', async ({ page, openApp, captureScreen }) => {
   await openTab(page, 'Settings');
   await pressRow(page, 'Create backup');
   await downloadFile(page, 'Create backup');
+  await page.getByRole('heading', { name: 'Backup created' }).waitFor();
   await captureScreen('missing-photos-result');
 });
 

@@ -36,9 +36,6 @@ export function ShareCard({ ref, children }: Props): ReactElement {
         </AppText>
       </SpreadRow>
       {children}
-      <AppText variant="label" color="onSummaryCard" isCentered>
-        {t('common:welcome.tagline')}
-      </AppText>
     </View>
   );
 }

@@ -93,3 +93,13 @@ test('shares nothing after Cancel', async () => {
 
   expect(shareSheet.sharedFiles).toEqual([]);
 });
+
+test('keeps Done after a second share is cancelled', async () => {
+  const { shareSheet } = await openSettings();
+  await pressButton(/^Export CSV/);
+  shareSheet.result = 'cancelled';
+
+  await pressButton('Share again');
+
+  expect(getButton('Done')).toBeOnTheScreen();
+});

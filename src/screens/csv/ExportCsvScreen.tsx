@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ErrorState } from '../../components/common/ErrorState';
 import { ProgressState } from '../../components/common/ProgressState';
@@ -23,9 +23,14 @@ export function ExportCsvScreen(): ReactElement {
   const { progress, startTask, cancelTask } = useTask();
   const [exportCsv, { data: csvExport, error }] = useExportCsvMutation();
   const [shareCsv, sharing] = useShareCsvMutation();
+  const [isShared, setIsShared] = useState(false);
 
   function shareFile(file: SharedFile): Promise<void> {
-    return runAction(() => shareCsv(file).unwrap());
+    return runAction(async () => {
+      if ((await shareCsv(file).unwrap()) === 'shared') {
+        setIsShared(true);
+      }
+    });
   }
 
   const startExport = useLatestCallback(async () => {
@@ -51,7 +56,7 @@ export function ExportCsvScreen(): ReactElement {
         <ExportResult
           fileName={csvExport.file.fileName}
           itemCount={csvExport.itemCount}
-          isShared={sharing.data === 'shared'}
+          isShared={isShared}
           isSharing={sharing.isLoading}
           onShare={() => shareFile(csvExport.file)}
         />

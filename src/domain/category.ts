@@ -54,6 +54,8 @@ export const CATEGORY_ICON_NAMES = [
 ] as const;
 export type CategoryIconName = (typeof CATEGORY_ICON_NAMES)[number];
 
+export const DEFAULT_CATEGORY_ICON: CategoryIconName = 'package';
+
 export const BUILT_IN_CATEGORY_IDS = [
   'books',
   'tools',

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { getLatestDate, type CalendarDate } from './calendarDate';
-import type { Item, PartialReturn } from './item';
+import { isItemActive, type Item, type PartialReturn } from './item';
 import { convertToAsciiDigits } from './text';
 
-type MeasuredItem = Pick<Item, 'amountMinor' | 'quantity' | 'partialReturns'>;
+interface MeasuredItem extends Pick<Item, 'amountMinor' | 'quantity'> {
+  partialReturns: Pick<PartialReturn, 'value'>[];
+}
 
 export const MAX_QUANTITY = 99_999;
 
@@ -25,7 +27,9 @@ export function getOriginalValue(
   return item.amountMinor ?? item.quantity;
 }
 
-export function sumPartialReturns(partialReturns: PartialReturn[]): number {
+export function sumPartialReturns(
+  partialReturns: MeasuredItem['partialReturns'],
+): number {
   return partialReturns.reduce((sum, entry) => sum + entry.value, 0);
 }
 
@@ -37,10 +41,19 @@ export function getOutstandingValue(item: MeasuredItem): number | null {
     : originalValue - sumPartialReturns(item.partialReturns);
 }
 
+/** Partial returns need an amount or quantity, and only those of a returned item can sum to it. */
+export function isOutstandingValueValid(
+  item: MeasuredItem & Pick<Item, 'returnedAt'>,
+): boolean {
+  const outstandingValue = getOutstandingValue(item);
+  if (outstandingValue === null) {
+    return item.partialReturns.length === 0;
+  }
+  return isItemActive(item) ? outstandingValue > 0 : outstandingValue >= 0;
+}
+
 /** Returns the partial return that left nothing outstanding. */
-export function findClosingEntry(
-  item: MeasuredItem,
-): PartialReturn | undefined {
+export function findClosingEntry(item: Item): PartialReturn | undefined {
   return getOutstandingValue(item) === 0
     ? item.partialReturns.at(-1)
     : undefined;

@@ -3,28 +3,19 @@ import { calendarDateSchema, instantSchema } from '../calendarDate';
 import {
   CATEGORY_ICON_NAMES,
   categoryNameSchema,
+  DEFAULT_CATEGORY_ICON,
   isBuiltInCategoryId,
   MONEY_CATEGORY_ID,
   type Category,
-  type CategoryIconName,
 } from '../category';
-import {
-  DIRECTIONS,
-  isDueDateValid,
-  isItemActive,
-  noteSchema,
-  titleSchema,
-} from '../item';
+import { DIRECTIONS, isDueDateValid, noteSchema, titleSchema } from '../item';
 import { amountMinorSchema, currencySchema } from '../money';
-import { getOutstandingValue, quantitySchema } from '../outstanding';
+import { isOutstandingValueValid, quantitySchema } from '../outstanding';
 import { personNameSchema, phoneSchema, type Person } from '../person';
 import { sanitizeText } from '../text';
 import type { BackupItem } from './backup';
 
 const MAX_ID_LENGTH = 128;
-
-/** Replaces an icon that a later release added to the icon set. */
-const FALLBACK_ICON: CategoryIconName = 'package';
 
 // SQLite would store an unsanitized id altered, and two such ids could collide.
 const idSchema = z
@@ -50,7 +41,8 @@ export const categoryRecordSchema: z.ZodType<Category> = z
   .object({
     id: idSchema,
     name: categoryNameSchema,
-    icon: z.enum(CATEGORY_ICON_NAMES).catch(FALLBACK_ICON),
+    // A later release can add icons without a new backup version.
+    icon: z.enum(CATEGORY_ICON_NAMES).catch(DEFAULT_CATEGORY_ICON),
     sortOrder: z.int(),
   })
   .transform(category => ({
@@ -70,17 +62,9 @@ function isQuantityValid({ quantity, categoryId }: BackupItem): boolean {
   return quantity === null || categoryId !== MONEY_CATEGORY_ID;
 }
 
-function arePartialReturnsValid(item: BackupItem): boolean {
-  const entryIds = item.partialReturns.map(entry => entry.id);
-  const outstandingValue = getOutstandingValue(item);
-  if (outstandingValue === null) {
-    return entryIds.length === 0;
-  }
-  const minimumValue = isItemActive(item) ? 1 : 0;
-  return (
-    outstandingValue >= minimumValue &&
-    new Set(entryIds).size === entryIds.length
-  );
+function hasUniqueEntryIds({ partialReturns }: BackupItem): boolean {
+  const entryIds = new Set(partialReturns.map(entry => entry.id));
+  return entryIds.size === partialReturns.length;
 }
 
 const partialReturnSchema = z.object({
@@ -122,4 +106,5 @@ export const itemRecordSchema: z.ZodType<BackupItem> = z
   .refine(isAmountValid, { path: ['amountMinor'] })
   .refine(isCurrencyValid, { path: ['currency'] })
   .refine(isQuantityValid, { path: ['quantity'] })
-  .refine(arePartialReturnsValid, { path: ['partialReturns'] });
+  .refine(isOutstandingValueValid, { path: ['partialReturns'] })
+  .refine(hasUniqueEntryIds, { path: ['partialReturns'] });

@@ -69,11 +69,13 @@ export function getCell(
 /** A header such as "Type" or "Status" does not reveal that its column holds directions. */
 function findDirectionColumn(
   { columns, rows }: CsvTable,
+  mapping: ColumnMapping,
   { directionByWord }: Vocabulary,
 ): CsvColumn | undefined {
   return columns.find(
     ({ index, example }) =>
       example !== '' &&
+      REQUIRED_FIELDS.every(field => mapping[field] !== index) &&
       rows.every(
         ({ cells }) =>
           !cells[index] || directionByWord.has(toKeyword(cells[index])),
@@ -87,7 +89,7 @@ export function detectOptions(
 ): ImportOptions {
   const mapping = matchHeaders(table.headerRow.cells, vocabulary);
   const directionIndex =
-    mapping.direction ?? findDirectionColumn(table, vocabulary)?.index;
+    mapping.direction ?? findDirectionColumn(table, mapping, vocabulary)?.index;
   const personHeader = toKeyword(getCell(table.headerRow, mapping, 'person'));
   return {
     mapping:

@@ -25,8 +25,8 @@ export const EXTRA_FIELDS = [
 export const CSV_FIELDS = [...BASE_FIELDS, ...EXTRA_FIELDS];
 export type CsvField = (typeof CSV_FIELDS)[number];
 
-export const ENTRY_SEPARATOR = '|';
-export const ENTRY_VALUE_SEPARATOR = ':';
+const ENTRY_SEPARATOR = '|';
+const ENTRY_VALUE_SEPARATOR = ':';
 
 /**
  * Matches a cell that is exported with an apostrophe in front. It includes text
@@ -38,6 +38,22 @@ export function unescapeFormula(cell: string): string {
   return cell.startsWith("'") && FORMULA_PATTERN.test(cell)
     ? cell.slice(1)
     : cell;
+}
+
+/** Splits a `partialReturns` cell such as "2027-03-04: 2 | 2027-03-09: 1". */
+export function splitPartialReturns(
+  cell: string,
+): { dateText: string; valueText: string }[] {
+  if (cell === '') {
+    return [];
+  }
+  return cell.split(ENTRY_SEPARATOR).map(entry => {
+    const [dateText = '', ...valueParts] = entry.split(ENTRY_VALUE_SEPARATOR);
+    return {
+      dateText: dateText.trim(),
+      valueText: valueParts.join(ENTRY_VALUE_SEPARATOR),
+    };
+  });
 }
 
 function formatValue({ currency }: Item, value: number): string {

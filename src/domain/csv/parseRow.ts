@@ -8,6 +8,7 @@ import {
 import { personNameSchema, phoneSchema } from '../person';
 import type { CsvRow, ParsedRow, RejectedRow } from './importModel';
 import {
+  assertPartialReturnDatesAllowed,
   isReturnBeforeLoan,
   readDate,
   readLoanDate,
@@ -77,11 +78,13 @@ function readRow(reader: RowReader): ParsedRow {
   const rowReturn = readReturn(reader);
   const returnedAt = rowReturn?.instant ?? null;
   const figures = readFigures(reader, returnedAt);
+  const partialReturnDates = figures.partialReturns.map(entry => entry.date);
   const loanDate = readLoanDate(reader, [
     dueDate,
     rowReturn?.date ?? null,
-    ...figures.partialReturns.map(entry => entry.date),
+    ...partialReturnDates,
   ]);
+  assertPartialReturnDatesAllowed(reader, partialReturnDates, loanDate);
   if (!isDueDateValid({ loanDate, dueDate })) {
     throw new RowError('beforeLoanDate', 'dueDate');
   }

@@ -9,7 +9,7 @@ import {
 import { readValue, RowError, type RowReader } from './rowReader';
 import { toKeyword } from './vocabulary';
 
-const ISO_INSTANT = /^\d{4}-\d\d-\d\d[T ][\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
+const ISO_INSTANT = /^(?:19|2\d)\d\d-\d\d-\d\d[T ][\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
 /** Time zones are up to 26 hours apart. */
 const MAX_TIME_ZONE_DAY_SHIFT = 2;
 
@@ -87,6 +87,19 @@ export function readLoanDate(
     throw new RowError('futureDate', 'loanDate');
   }
   return loanDate;
+}
+
+export function assertPartialReturnDatesAllowed(
+  reader: RowReader,
+  dates: CalendarDate[],
+  loanDate: CalendarDate,
+): void {
+  if (dates.some(date => date > reader.context.today)) {
+    throw new RowError('futureDate', 'partialReturns');
+  }
+  if (dates.some(date => date < loanDate)) {
+    throw new RowError('beforeLoanDate', 'partialReturns');
+  }
 }
 
 export function isReturnBeforeLoan(

@@ -1,11 +1,11 @@
 import { parseAmountMinor } from '../money';
 import {
-  getOriginalValue,
+  isOutstandingValueValid,
   parseQuantity,
   quantitySchema,
 } from '../outstanding';
 import { resolveCurrency, splitAmountCell } from './amountCells';
-import { ENTRY_SEPARATOR, ENTRY_VALUE_SEPARATOR } from './csvFormat';
+import { splitPartialReturns } from './csvFormat';
 import type { ParsedRow } from './importModel';
 import { readValue, RowError, type RowReader } from './rowReader';
 
@@ -64,20 +64,14 @@ function readPartialReturns(
   currency: string | null,
 ): ParsedRow['partialReturns'] {
   const text = readValue(reader, 'partialReturns');
-  if (text === '') {
-    return [];
-  }
   const { parseDate, decimalSeparator } = reader.context;
-  return text.split(ENTRY_SEPARATOR).map(entry => {
-    const [dateText = '', valueText = '', extraPart] = entry.split(
-      ENTRY_VALUE_SEPARATOR,
-    );
+  return splitPartialReturns(text).map(({ dateText, valueText }) => {
     const date = parseDate(dateText);
     const value =
       currency === null
         ? parseQuantity(valueText)
         : parseAmountMinor(valueText, currency, decimalSeparator);
-    if (date === null || value === null || extraPart !== undefined) {
+    if (date === null || value === null) {
       throw new RowError('invalidPartialReturns', 'partialReturns');
     }
     return { date, value };
@@ -94,13 +88,9 @@ export function readFigures(
     throw new RowError('amountWithQuantity');
   }
   const partialReturns = readPartialReturns(reader, currency);
-  const outstandingValue = partialReturns.reduce(
-    (remainder, entry) => remainder - entry.value,
-    getOriginalValue({ amountMinor, quantity }) ?? 0,
-  );
-  const minimumValue = returnedAt === null ? 1 : 0;
-  if (partialReturns.length > 0 && outstandingValue < minimumValue) {
+  const figures = { amountMinor, currency, quantity, partialReturns };
+  if (!isOutstandingValueValid({ ...figures, returnedAt })) {
     throw new RowError('excessPartialReturns');
   }
-  return { amountMinor, currency, quantity, partialReturns };
+  return figures;
 }

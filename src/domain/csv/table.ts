@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { AppError } from '../errors';
-import { matchHeaders } from './columnMapping';
+import { hasRequiredFields, matchHeaders } from './columnMapping';
 import { BASE_FIELDS } from './csvFormat';
 import {
   MAX_COLUMN_COUNT,
@@ -19,10 +19,18 @@ function hasEnoughCells(cells: string[]): boolean {
   return cells.filter(cell => cell !== '').length >= MIN_COLUMN_COUNT;
 }
 
-/** Returns the index of the first row with the most known headers, or -1 when no row has enough. */
+/**
+ * Returns the index of the first row with the most known headers, or -1 when no row has
+ * enough. Values such as "Lent" or "Money" are headers too, so a row that names the
+ * required fields excludes those that do not.
+ */
 function findHeaderIndex(rows: string[][], vocabulary: Vocabulary): number {
-  const matchCounts = rows.map(
-    cells => Object.keys(matchHeaders(cells, vocabulary)).length,
+  const mappings = rows.map(cells => matchHeaders(cells, vocabulary));
+  const hasCompleteMapping = mappings.some(hasRequiredFields);
+  const matchCounts = mappings.map(mapping =>
+    hasCompleteMapping && !hasRequiredFields(mapping)
+      ? 0
+      : Object.keys(mapping).length,
   );
   return matchCounts.indexOf(Math.max(MIN_COLUMN_COUNT, ...matchCounts));
 }

@@ -1,5 +1,6 @@
 import { detectDecimalSeparator } from '../../domain/csv/amountCells';
 import { getCell } from '../../domain/csv/columnMapping';
+import { splitPartialReturns } from '../../domain/csv/csvFormat';
 import type { DateCandidates } from '../../domain/csv/dateCells';
 import type {
   AmbiguousDate,
@@ -26,6 +27,14 @@ function getOnlyValue<Value>(values: Set<Value>): Value | null {
   return values.size === 1 ? value : null;
 }
 
+function listDateTexts(row: CsvRow, mapping: ColumnMapping): string[] {
+  const entries = splitPartialReturns(getCell(row, mapping, 'partialReturns'));
+  return [
+    ...DATE_FIELDS.map(field => getCell(row, mapping, field)),
+    ...entries.map(entry => entry.dateText),
+  ];
+}
+
 export async function detectNotation(
   rows: CsvRow[],
   mapping: ColumnMapping,
@@ -37,8 +46,7 @@ export async function detectNotation(
   let ambiguousDate: AmbiguousDate | null = null;
 
   await forEachValue(rows, task, row => {
-    for (const field of DATE_FIELDS) {
-      const text = getCell(row, mapping, field);
+    for (const text of listDateTexts(row, mapping)) {
       const { dayFirst, monthFirst } = getDateCandidates(text);
       if (dayFirst === monthFirst) {
         continue;

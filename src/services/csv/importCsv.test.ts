@@ -1,3 +1,4 @@
+import { createBackupText, stageFile } from '../../../test/backups';
 import { addItem, addItems } from '../../../test/builders';
 import {
   importCsvText,
@@ -64,6 +65,7 @@ describe('people', () => {
 
 describe('categories', () => {
   const CAMPING = 'item,who,category\nTent,Sam,Camping\nStove,Sam,camping';
+  const COINS = 'item,who,category,qty\nCoins,Sam,Money,3';
 
   test('matches a category by normalized name', async () => {
     expect(
@@ -97,6 +99,33 @@ describe('categories', () => {
         'item,who,category,amount\nSaw,Sam,Tools,20',
       ),
     ).toMatchObject([{ categoryId: 'money', amountMinor: 2000 }]);
+  });
+
+  test('puts a Money row with a quantity in Other', async () => {
+    expect(await importCsvText(dependencies, COINS)).toMatchObject([
+      { categoryId: 'other', quantity: 3 },
+    ]);
+  });
+
+  test('leaves a restorable backup after a Money row with a quantity', async () => {
+    dependencies = await createTestDependencies({ isPro: true });
+    await importCsvText(dependencies, COINS);
+
+    const { counts } = await stageFile(
+      dependencies,
+      await createBackupText(dependencies),
+    );
+
+    expect(counts.itemCount).toBe(1);
+  });
+
+  test('treats a category cell with only a direction mark as blank', async () => {
+    const items = await importCsvText(
+      await createTestDependencies({ isPro: true }),
+      'item,who,category\nSaw,Sam,\u200f\nTent,Sam,',
+    );
+
+    expect(items.map(item => item.categoryId)).toEqual(['other', 'other']);
   });
 });
 

@@ -3,6 +3,7 @@ import { listCategories } from '../../db/categoryRepository';
 import { getSettings } from '../../db/settingsRepository';
 import {
   BUILT_IN_CATEGORY_IDS,
+  DEFAULT_CATEGORY_ICON,
   DEFAULT_CATEGORY_ID,
   getNextSortOrder,
   MONEY_CATEGORY_ID,
@@ -57,30 +58,44 @@ export async function matchCategories(
   let movedToMoneyCount = 0;
 
   for (const { categoryName: name, amountMinor } of rows) {
-    const categoryId = idByName.get(normalizeName(name));
+    const normalizedName = normalizeName(name);
+    const categoryId = idByName.get(normalizedName);
     if (amountMinor !== null) {
       movedToMoneyCount += Number(categoryId !== MONEY_CATEGORY_ID);
-    } else if (categoryId === undefined && name !== '') {
+    } else if (categoryId === undefined && normalizedName !== '') {
       const id = generateUuid();
       const sortOrder = firstSortOrder + unknownCategories.length;
       unknownCategories.push({
         id,
         name,
-        icon: 'package',
+        icon: DEFAULT_CATEGORY_ICON,
         builtIn: false,
         sortOrder,
       });
-      idByName.set(normalizeName(name), isPro ? id : DEFAULT_CATEGORY_ID);
+      idByName.set(normalizedName, isPro ? id : DEFAULT_CATEGORY_ID);
     }
+  }
+
+  /** An item with an amount is always in Money, and one with a quantity never is. */
+  function getCategoryId({
+    categoryName,
+    amountMinor,
+    quantity,
+  }: ParsedRow): string {
+    if (amountMinor !== null) {
+      return MONEY_CATEGORY_ID;
+    }
+    const categoryId = idByName.get(normalizeName(categoryName));
+    if (categoryId === MONEY_CATEGORY_ID && quantity !== null) {
+      return DEFAULT_CATEGORY_ID;
+    }
+    return categoryId ?? DEFAULT_CATEGORY_ID;
   }
 
   return {
     newCategories: isPro ? unknownCategories : [],
     unknownCategoryNames: unknownCategories.map(({ name }) => name),
     movedToMoneyCount,
-    getCategoryId: ({ categoryName, amountMinor }) =>
-      amountMinor === null
-        ? (idByName.get(normalizeName(categoryName)) ?? DEFAULT_CATEGORY_ID)
-        : MONEY_CATEGORY_ID,
+    getCategoryId,
   };
 }

@@ -72,6 +72,14 @@ describe('dates', () => {
     });
   });
 
+  test('asks for the order when only a partial return depends on it', async () => {
+    const text = 'item,who,qty,repayments\nChairs,Sam,6,2/3/2027: 4';
+
+    expect(
+      await checkCsvText(await createTestDependencies(), text),
+    ).toMatchObject({ ambiguousDate: { lineNumber: 2, text: '2/3/2027' } });
+  });
+
   test.each([
     ['n/a', '2027-03-10'],
     ['2027-02-01', '2027-02-01'],
@@ -93,8 +101,6 @@ describe('dates', () => {
     ['4 Mar 2027', '2027-03-04T12:00:00.000Z'],
     ['2027-03-04T09:30:00+01:00', '2027-03-04T08:30:00.000Z'],
   ])('reads the returned cell %s as %s', async (returned, returnedAt) => {
-    setTimeZone('UTC');
-
     expect(await parseCells({ returned })).toMatchObject({ returnedAt });
   });
 
@@ -161,10 +167,16 @@ test.each([
   ['invalidDate', { due: '27-03-04' }],
   ['invalidDate', { due: '0027-03-04' }],
   ['invalidReturn', { returned: 'maybe' }],
+  ['invalidReturn', { returned: '0001-01-01T00:00:00Z' }],
   ['futureDate', { date: '2027-03-11' }],
   ['futureDate', { returned: '2027-03-11' }],
+  ['futureDate', { quantity: '6', partialReturns: '2027-03-11: 2' }],
   ['beforeLoanDate', { date: '2027-03-04', due: '2027-03-03' }],
   ['beforeLoanDate', { date: '2027-03-04', returned: '2027-03-03' }],
+  [
+    'beforeLoanDate',
+    { date: '2027-03-04', quantity: '6', partialReturns: '2027-03-03: 2' },
+  ],
   ['invalidAmount', { amount: '-20' }],
   ['invalidAmount', { amount: '4.605' }],
   ['invalidCurrency', { amount: '$5' }],

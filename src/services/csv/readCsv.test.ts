@@ -53,6 +53,20 @@ test('finds a direction column by its values', async () => {
   expect(options.mapping).toEqual({ title: 0, person: 1, direction: 2 });
 });
 
+test('keeps a title column whose values are all direction words', async () => {
+  const { options } = await readContent('Objet,Qui,Somme\nPrêt,Sam,20');
+
+  expect(options.mapping).toEqual({ title: 0, person: 1, amount: 2 });
+});
+
+test('prefers the row that names the required columns to one with more header words', async () => {
+  const { table } = await readContent(
+    'Item,Who,In/out,Sort,State\nCash,Sam,Lent,Money,Returned\nSaw,Al,Lent,Tools,Out',
+  );
+
+  expect(table.headerRow.lineNumber).toBe(1);
+});
+
 test('defaults to borrowed under a "Lender" header', async () => {
   const { options } = await readContent('Item,Lender\nTent,Sam');
 

@@ -1,14 +1,17 @@
 import { findItem, upsertItems } from '../../db/itemRepository';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { AppError } from '../../domain/errors';
-import { isItemActive, type Item } from '../../domain/item';
+import type { Item } from '../../domain/item';
 import {
   getDraftAmountMinor,
   getDraftQuantity,
   itemDraftSchema,
   type ItemDraft,
 } from '../../domain/itemDraft';
-import { getOutstandingValue } from '../../domain/outstanding';
+import {
+  getOutstandingValue,
+  isOutstandingValueValid,
+} from '../../domain/outstanding';
 import type { SqlExecutor } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';
 import { commitChange } from '../commitChange';
@@ -75,17 +78,17 @@ function assertPartialReturnsFit(storedItem: Item, editedItem: Item): void {
   if (storedItem.partialReturns.length === 0) {
     return;
   }
-  const outstandingValue = getOutstandingValue(editedItem);
-  const minimumValue = isItemActive(editedItem) ? 1 : 0;
-  const hasSameUnit = editedItem.currency === storedItem.currency;
-  if (
-    !hasSameUnit ||
-    outstandingValue === null ||
-    outstandingValue < minimumValue
-  ) {
+  const { currency, returnedAt } = editedItem;
+  if (currency !== storedItem.currency) {
     throw new AppError(
       'conflictsWithPartialReturns',
-      `outstanding value is ${outstandingValue} ${editedItem.currency}, expected >= ${minimumValue} ${storedItem.currency}`,
+      `currency is ${currency}, expected ${storedItem.currency}`,
+    );
+  }
+  if (!isOutstandingValueValid(editedItem)) {
+    throw new AppError(
+      'conflictsWithPartialReturns',
+      `outstanding value ${getOutstandingValue(editedItem)} is invalid with returnedAt ${returnedAt}`,
     );
   }
 }

@@ -11,7 +11,7 @@ test.beforeEach(({ page }) => openPreview(page, { seed: 'sample' }));
 test('returns the item on a touch swipe to the right', async ({ page }) => {
   await swipeWithTouch(locateItemRow(page, 'Chess set'), 120);
 
-  await expect(page.getByText('Chess set is back')).toBeVisible();
+  await expect(page.getByText('You got Chess set back')).toBeVisible();
   await expect(locateItemRow(page, 'Chess set')).toBeHidden();
 });
 

@@ -7,7 +7,8 @@ import { useTheme } from '../../hooks/useTheme';
 /** Holds a screen's main buttons below its scrolling content. */
 export function ActionBar({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
-  const { edgeOffset } = useBottomSpacing(); // With large text on a small phone, the bar scrolls instead of filling the screen.
+  const { edgeOffset } = useBottomSpacing();
+  // With large text on a small phone, the bar scrolls instead of filling the screen.
   const maxHeight = useWindowDimensions().height / 2;
 
   return (

@@ -48,6 +48,7 @@ export function Dialog({ content, onClose }: Props): ReactElement {
         style={styles.card}
       >
         <ScrollView
+          persistentScrollbar
           alwaysBounceVertical={false}
           contentContainerStyle={styles.text}
         >
@@ -87,7 +88,7 @@ const styles = StyleSheet.create({
   card: {
     width: '100%',
     maxWidth: 344,
-    maxHeight: '85%',
+    maxHeight: '95%',
     gap: SPACING.lg,
     padding: SPACING.lg,
     borderRadius: RADIUS.sheet,

@@ -14,13 +14,16 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { SPACING } from '../../constants/layout';
+import { useBottomSpacing } from '../../hooks/useBottomSpacing';
 import { useDiscardDialog } from '../../hooks/useDiscardDialog';
 import { useOverlay } from '../../hooks/useOverlay';
 import { SheetChangesContext } from '../../hooks/useSheetDiscardGuard';
 import { useToastDismissal } from '../../hooks/useToast';
+import { AppText } from './AppText';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
-import { SheetContent } from './SheetContent';
+import { SheetHeader } from './SheetHeader';
+import { SheetSection } from './SheetSection';
 
 interface Props {
   title: string;
@@ -38,6 +41,7 @@ export function Sheet({
   children,
 }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
+  const { edgeOffset } = useBottomSpacing();
   const confirmDiscard = useDiscardDialog();
   const sheetRef = useRef<BottomSheetModal>(null);
   const [hasChanges, setHasChanges] = useState(false);
@@ -59,6 +63,12 @@ export function Sheet({
       />
     ),
     [overlayId, requestClose],
+  );
+  const renderHeader = useCallback(
+    () => (
+      <SheetHeader overlayId={overlayId} title={title} onClose={requestClose} />
+    ),
+    [overlayId, requestClose, title],
   );
 
   useToastDismissal();
@@ -83,20 +93,26 @@ export function Sheet({
       enablePanDownToClose={!hasChanges}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
-      handleComponent={null}
+      handleComponent={renderHeader}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetContent
+        <SheetSection
+          role="dialog"
+          aria-label={title}
           overlayId={overlayId}
-          title={title}
-          subtitle={subtitle}
           onClose={requestClose}
+          style={{ paddingBottom: edgeOffset }}
         >
+          {subtitle !== undefined && (
+            <AppText variant="secondary" color="secondaryText">
+              {subtitle}
+            </AppText>
+          )}
           <SheetChangesContext value={setHasChanges}>
             {children}
           </SheetChangesContext>
-        </SheetContent>
+        </SheetSection>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -7,6 +7,7 @@ import {
   getOriginalValue,
   sumPartialReturns,
 } from '../../domain/outstanding';
+import { useDialog } from '../../hooks/useDialog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -27,6 +28,7 @@ export function OutstandingCard({
   onRemoveEntry,
 }: Props): ReactElement | null {
   const { t, formatDate, formatValue } = useFormatter();
+  const showDialog = useDialog();
   const originalValue = getOriginalValue(item);
   if (originalValue === null) {
     return null;
@@ -36,6 +38,21 @@ export function OutstandingCard({
   const isPartlyReturned = isActive && returnedValue > 0;
   // Once the remainder is back as a whole, removing an entry would change no figure.
   const canRemoveEntries = isActive || findClosingEntry(item) !== undefined;
+
+  // Without the dialog, a double tap would also remove the entry that moves up.
+  async function confirmAndRemove(entry: PartialReturn): Promise<void> {
+    const isConfirmed = await showDialog({
+      title: t('items:part.removeTitle'),
+      message: t('items:part.removeMessage', {
+        value: formatValue(item, entry.value),
+      }),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      onRemoveEntry(entry);
+    }
+  }
 
   function renderEntry(entry: PartialReturn): ReactElement {
     const value = formatValue(item, entry.value);
@@ -52,7 +69,7 @@ export function OutstandingCard({
               icon="x"
               color="secondaryText"
               label={t('items:part.removeEntry', { value, date })}
-              onPress={() => onRemoveEntry(entry)}
+              onPress={() => confirmAndRemove(entry)}
             />
           )
         }

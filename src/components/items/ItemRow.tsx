@@ -52,7 +52,7 @@ export function ItemRow({
             item={item}
             tone={isOverdue ? 'errorOnSurface' : 'primary'}
           />
-          <ItemRowText item={item} subtitle={subtitle} />
+          <ItemRowText item={item} subtitle={subtitle} maxTitleLines={2} />
         </Touchable>
         {children}
       </Card>

@@ -13,9 +13,15 @@ import { Icon } from '../icons/Icon';
 interface Props {
   item: LabeledItem;
   subtitle: string;
+  /** Without it, the whole title is shown. */
+  maxTitleLines?: number;
 }
 
-export function ItemRowText({ item, subtitle }: Props): ReactElement {
+export function ItemRowText({
+  item,
+  subtitle,
+  maxTitleLines,
+}: Props): ReactElement {
   const formatter = useFormatter();
   const { t, today, formatFigure } = formatter;
   const layout = useHasLargeText() ? stackedLayout : columnLayout;
@@ -26,7 +32,7 @@ export function ItemRowText({ item, subtitle }: Props): ReactElement {
   return (
     <View style={layout.container}>
       <View style={layout.main}>
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={maxTitleLines}>
           {item.title}
         </AppText>
         <View style={styles.details}>

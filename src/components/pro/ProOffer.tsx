@@ -59,6 +59,9 @@ export function ProOffer({ lockedFeature }: Props): ReactElement {
           />
         ))}
       </ListGroup>
+      <AppText variant="secondary" color="secondaryText" isCentered>
+        {t('pro:terms')}
+      </AppText>
     </>
   );
 }

@@ -4,7 +4,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
 import { translateError } from '../../i18n/failures';
 import { ActionBar } from '../common/ActionBar';
-import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 
@@ -18,17 +17,13 @@ export function PurchaseBar(): ReactElement {
   const flow = usePurchaseFlow();
   const { displayPrice, error, isTransacting, isWaiting, notice } = flow;
 
-  function renderStatus(): ReactElement {
+  function renderStatus(): ReactElement | null {
     if (error !== undefined) {
       return renderError(translateError(t, error));
     }
     switch (notice) {
       case null:
-        return (
-          <AppText variant="secondary" color="secondaryText" isCentered>
-            {t('pro:terms')}
-          </AppText>
-        );
+        return null;
       case 'unreachable':
         return renderError(t('errors:storeUnreachable'));
       case 'refused':

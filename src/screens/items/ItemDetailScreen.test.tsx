@@ -52,7 +52,7 @@ describe('Returned', () => {
     await pressButton('Returned');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Drill is back',
+      'You got Drill back',
     );
   });
 

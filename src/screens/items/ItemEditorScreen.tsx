@@ -11,7 +11,10 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ItemFields } from '../../components/editor/ItemFields';
 import { SPACING } from '../../constants/layout';
+import { MONEY_CATEGORY_ID } from '../../domain/category';
 import { createFollowingDraft } from '../../domain/draftFactories';
+import type { ErrorCode } from '../../domain/errors';
+import type { Item } from '../../domain/item';
 import { itemDraftSchema, type ItemDraft } from '../../domain/itemDraft';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useBottomSpacing } from '../../hooks/useBottomSpacing';
@@ -50,28 +53,44 @@ export function ItemEditorScreen({
   const draftId = useWatch({ control: form.control, name: 'id' });
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
-  async function saveDraft(draft: ItemDraft): Promise<void> {
-    await saveItem(draft).unwrap();
-    systemUi.playSuccessHaptic();
-    showToast({ text: t('common:saved', { name: draft.title }) });
-    if (isNewItem) {
-      dispatch(clearListFilter(draft.direction));
-    }
+  function showFigureError({ categoryId }: ItemDraft, code: ErrorCode): void {
+    Keyboard.dismiss();
+    form.setError(
+      categoryId === MONEY_CATEGORY_ID ? 'amountText' : 'quantityText',
+      { message: code },
+      { shouldFocus: true },
+    );
   }
 
-  function submitForm(onSaved: (draft: ItemDraft) => void): void {
+  async function saveDraft(
+    draft: ItemDraft,
+    onSaved: (item: Item) => void,
+  ): Promise<void> {
+    const { data: item, error } = await saveItem(draft);
+    if (error?.code === 'conflictsWithPartialReturns') {
+      showFigureError(draft, error.code);
+      return;
+    }
+    if (item === undefined) {
+      throw error;
+    }
+    systemUi.playSuccessHaptic();
+    showToast({ text: t('common:saved', { name: item.title }) });
+    if (isNewItem) {
+      dispatch(clearListFilter(item.direction));
+    }
+    onSaved(item);
+  }
+
+  function submitForm(onSaved: (item: Item) => void): void {
     form.handleSubmit(
-      draft =>
-        runAction(async () => {
-          await saveDraft(draft);
-          onSaved(draft);
-        }),
+      draft => runAction(() => saveDraft(draft, onSaved)),
       // The first invalid input is focused next, and scrolls into view only if it was blurred.
       () => Keyboard.dismiss(),
     )();
   }
 
-  function closeEditor({ direction }: ItemDraft): void {
+  function closeEditor({ direction }: Item): void {
     disableDiscardGuard();
     if (purpose === 'add') {
       closeScreen(StackActions.popTo('Tabs', { screen: direction }));
@@ -80,8 +99,9 @@ export function ItemEditorScreen({
     }
   }
 
-  function startNextItem(savedDraft: ItemDraft): void {
-    form.reset(createFollowingDraft(createDefaults(), savedDraft));
+  function startNextItem({ personId }: Item): void {
+    form.setValue('person.personId', personId);
+    form.reset(createFollowingDraft(createDefaults(), form.getValues()));
   }
 
   function renderAddAnotherButton(): ReactElement {

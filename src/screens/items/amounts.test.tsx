@@ -103,9 +103,31 @@ describe('repayments', () => {
     await recordRepayment('20');
 
     await pressButton('Remove £20.00 from 10 Mar');
+    await pressButton('Delete');
     await pressButton('Back');
 
     expect(listRowTitles()).toEqual(['Cash (£60.00)']);
+  });
+
+  test('keeps an entry when its removal is cancelled', async () => {
+    await recordRepayment('20');
+
+    await pressButton('Remove £20.00 from 10 Mar');
+    await pressButton('Cancel');
+
+    expect(screen.getByText('£20.00 back')).toBeOnTheScreen();
+  });
+
+  test('shows a field error for an amount below the repayments', async () => {
+    await recordRepayment('20');
+    await pressButton('Edit');
+
+    await enterText('Amount', '10');
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /^This doesn’t fit the parts already returned/,
+    );
   });
 
   test('marks the item returned at zero', async () => {

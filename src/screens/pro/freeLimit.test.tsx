@@ -135,7 +135,7 @@ describe('above the limit', () => {
 
     await saveTent();
 
-    expect(screen.queryByText('Item 1 is back')).toBeNull();
+    expect(screen.queryByText('You got Item 1 back')).toBeNull();
   });
 
   test('opens one paywall on a double tap on "Undo returned"', async () => {

@@ -2,7 +2,7 @@ import type { ImportOptions } from '../src/domain/csv/importModel';
 import { exportCsv, shareCsv } from '../src/services/csv/exportCsv';
 import { importCsv } from '../src/services/csv/importCsv';
 import { previewImport } from '../src/services/csv/planImport';
-import { pickCsv, readCsv } from '../src/services/csv/readCsv';
+import { readCsv } from '../src/services/csv/readCsv';
 import type { DeviceLocale } from '../src/types/device';
 import { listAllItems } from './storedData';
 import type { TestDependencies } from './testDependencies';
@@ -26,7 +26,7 @@ export async function readCsvContent(
   content: string | Uint8Array,
 ) {
   dependencies.documentPicker.selectDocument('loans.csv', content);
-  const document = (await pickCsv(dependencies))!;
+  const document = (await dependencies.documentPicker.pickDocument())!;
   return readCsv(dependencies, { document, task: createTestTask() });
 }
 

@@ -1,7 +1,7 @@
 import { AppError } from '../domain/errors';
-import { createTaskQueue } from '../domain/taskQueue';
 import type { Database, SqlConnection } from '../types/database';
 import { applyMigrations } from './migrations';
+import { createOperationQueue } from './operationQueue';
 import { runInTransaction } from './transaction';
 
 type OpenConnection = () => Promise<SqlConnection>;
@@ -40,7 +40,7 @@ async function openMigratedConnection(
  * operation rejects, the file is left as it is, and the next operation tries again.
  */
 export function createDatabase(openConnection: OpenConnection): Database {
-  const enqueueTask = createTaskQueue();
+  const enqueueOperation = createOperationQueue();
   let connection: SqlConnection | undefined;
 
   async function getConnection(): Promise<SqlConnection> {
@@ -50,9 +50,9 @@ export function createDatabase(openConnection: OpenConnection): Database {
 
   return {
     runRead: operation =>
-      enqueueTask(async () => operation(await getConnection())),
+      enqueueOperation(async () => operation(await getConnection())),
     runTransaction: operation =>
-      enqueueTask(async () =>
+      enqueueOperation(async () =>
         runInTransaction(await getConnection(), operation),
       ),
   };

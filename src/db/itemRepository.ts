@@ -89,6 +89,10 @@ export async function listPhotoPaths(executor: SqlExecutor): Promise<string[]> {
   return rows.map(row => row.photoPath);
 }
 
+export function countAllItems(executor: SqlExecutor): Promise<number> {
+  return queryValue(executor, 'SELECT count(*) FROM items');
+}
+
 export function countActiveItems(executor: SqlExecutor): Promise<number> {
   // The `direction` term selects an index that holds no returned item.
   return queryValue(

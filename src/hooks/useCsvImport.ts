@@ -12,10 +12,10 @@ import type {
 import { toFailure } from '../domain/errors';
 import {
   useImportCsvMutation,
-  usePickCsvMutation,
   usePreviewImportMutation,
   useReadCsvMutation,
 } from '../store/api/csvApi';
+import { usePickDocumentMutation as usePickCsvMutation } from '../store/api/documentsApi';
 import { clearAllListFilters } from '../store/listFiltersSlice';
 import { useActionRunner } from './useActionRunner';
 import { useTask } from './useTask';

@@ -3,10 +3,10 @@ import { useDispatch } from 'react-redux';
 import type { RestoreSummary, StagedBackup } from '../domain/backup/backup';
 import {
   useMergeBackupMutation,
-  usePickBackupMutation,
   useReplaceWithBackupMutation,
   useStageBackupMutation,
 } from '../store/api/backupApi';
+import { usePickDocumentMutation as usePickBackupMutation } from '../store/api/documentsApi';
 import { clearAllListFilters } from '../store/listFiltersSlice';
 import type { PickedDocument } from '../types/files';
 import { useActionRunner } from './useActionRunner';

@@ -1,3 +1,4 @@
+import { countRecords } from '../db/backupQueries';
 import { listCategories } from '../db/categoryRepository';
 import { listItemPage, listTitleSuggestions } from '../db/itemListQueries';
 import { getItem, listActiveItemsOfPerson } from '../db/itemRepository';
@@ -21,6 +22,7 @@ function createReadService<Result, Input = void>(
 
 export const readSettings = createReadService(getSettings);
 export const readCategories = createReadService(listCategories);
+export const readRecordCounts = createReadService(countRecords);
 export const readItem = createReadService(getItem);
 export const readActiveItemsOfPerson = createReadService(
   listActiveItemsOfPerson,

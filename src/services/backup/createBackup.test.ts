@@ -88,6 +88,18 @@ describe('createBackup', () => {
     expect(await createBackupText(dependencies)).toBe(firstText);
   });
 
+  test('leaves a restorable file after two simultaneous backups', async () => {
+    const { dependencies } = await createPhoneWithPhoto();
+    const [, text] = await Promise.all([
+      createBackup(dependencies, createTestTask()),
+      createBackupText(dependencies),
+    ]);
+
+    const { counts } = await stageFile(dependencies, text);
+
+    expect(counts).toMatchObject({ itemCount: 1, photoCount: 1 });
+  });
+
   test('reports a missing photo file and keeps its item', async () => {
     const { dependencies, item } = await createPhoneWithPhoto();
     await dependencies.documentFiles.deleteFile(item.photoPath!);

@@ -20,8 +20,7 @@ import { PRO_PRODUCT_ID } from '../../domain/pro';
 import { saveCategory } from '../categories';
 import { runLaunchMaintenance } from '../launch';
 import { grantPurchases } from '../pro/purchases';
-import { readSettings } from '../reads';
-import { readRecordCounts } from './recordCounts';
+import { readRecordCounts, readSettings } from '../reads';
 import { replaceWithBackup } from './restoreBackup';
 
 const BACKUP_TEXT = buildBackupText({

@@ -19,12 +19,10 @@ import { isItemActive } from '../../domain/item';
 import type { SqlExecutor } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';
 import type { Task } from '../../types/task';
+import { forEachBatch } from '../batches';
 import { commitChange } from '../commitChange';
 import { deletePhotoFiles } from '../files/photoFiles';
 import { requestNotificationPermissionOnce } from '../reminders/notificationPermission';
-import { reportProgress } from '../reportProgress';
-
-const ITEM_BATCH_SIZE = 1000;
 
 interface RestoreInput {
   backup: StagedBackup;
@@ -51,8 +49,8 @@ async function writeRecords(
   );
   await upsertCategories(executor, addedCategories);
 
-  for (let offset = 0; offset < items.length; offset += ITEM_BATCH_SIZE) {
-    const batch = items.slice(offset, offset + ITEM_BATCH_SIZE).map(item => ({
+  await forEachBatch(items, task, batch => {
+    const restoredItems = batch.map(item => ({
       ...buildRestoredItem(
         item,
         photoPathsByItemId.get(item.id),
@@ -60,9 +58,8 @@ async function writeRecords(
       ),
       categoryId: replacementIds.get(item.categoryId) ?? item.categoryId,
     }));
-    await upsertItems(executor, batch);
-    await reportProgress(task, (offset + batch.length) / items.length);
-  }
+    return upsertItems(executor, restoredItems);
+  });
 }
 
 /** Runs `applyContent` in one transaction, then deletes the photo files that no row references. */

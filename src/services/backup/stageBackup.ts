@@ -15,7 +15,7 @@ import type { FileStore, PickedDocument } from '../../types/files';
 import type { Task } from '../../types/task';
 import { deletePhotoFiles, generatePhotoPath } from '../files/photoFiles';
 import { readPickedDocument } from '../files/pickedDocument';
-import { reportProgress } from '../reportProgress';
+import { reportProgress } from '../progress';
 
 export const CHUNK_BYTE_COUNT = 256 * 1024;
 const PREFIX_BYTE_COUNT = 1024;

@@ -25,7 +25,7 @@ import type { SqlExecutor } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';
 import type { FileStore } from '../../types/files';
 import type { Task } from '../../types/task';
-import { reportProgress } from '../reportProgress';
+import { reportProgress } from '../progress';
 
 /** The progress of one photo, in items. */
 const PHOTO_PROGRESS_WEIGHT = 100;

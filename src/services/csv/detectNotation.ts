@@ -10,7 +10,7 @@ import type {
 } from '../../domain/csv/importModel';
 import type { DecimalSeparator } from '../../domain/money';
 import type { Task } from '../../types/task';
-import { forEachValue } from './batches';
+import { forEachValue } from '../batches';
 
 const DATE_FIELDS = ['loanDate', 'dueDate', 'returnedAt'] as const;
 

@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 import { countFieldUsage } from '../../db/csvQueries';
-import { forEachItemBatch } from '../../db/itemRepository';
 import {
   BASE_FIELDS,
   EXTRA_FIELDS,
@@ -11,11 +10,10 @@ import type { SqlExecutor } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';
 import type { SharedFile, ShareResult } from '../../types/sharing';
 import type { Task } from '../../types/task';
+import { forEachStoredItemBatch } from '../batches';
 import { getToday } from '../environment';
-import { classifyWriteError } from '../files/storageError';
-import { prepareTemporaryPath } from '../files/temporaryFiles';
+import { writeSnapshotFile } from '../files/snapshotFile';
 import { assertPro } from '../pro/gates';
-import { reportProgress } from '../reportProgress';
 
 /** Without it, Excel decodes the file with the system's legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -34,9 +32,10 @@ function formatLines(rows: unknown[][]): string {
 }
 
 /** Resolves to the number of items written. */
-async function writeItems(
+async function writeCsv(
+  { cacheFiles }: Dependencies,
   executor: SqlExecutor,
-  appendText: (text: string) => Promise<void>,
+  cachePath: string,
   task: Task,
 ): Promise<number> {
   const usage = await countFieldUsage(executor);
@@ -44,44 +43,34 @@ async function writeItems(
     ...BASE_FIELDS,
     ...EXTRA_FIELDS.filter(field => usage[field] > 0),
   ];
-  await appendText(BYTE_ORDER_MARK + formatLines([fields]));
+  await cacheFiles.appendText(
+    cachePath,
+    BYTE_ORDER_MARK + formatLines([fields]),
+  );
 
-  let writtenCount = 0;
-  await forEachItemBatch(executor, async items => {
+  await forEachStoredItemBatch(executor, task, items => {
     const rows = items
       .map(toCsvRecord)
       .map(record => fields.map(field => record[field]));
-    await appendText(formatLines(rows));
-    writtenCount += items.length;
-    await reportProgress(task, writtenCount / usage.itemCount);
+    return cacheFiles.appendText(cachePath, formatLines(rows));
   });
-  return writtenCount;
+  return usage.itemCount;
 }
 
-/** Writes all items to a temporary file. One read operation makes it a consistent snapshot. */
 export async function exportCsv(
   dependencies: Dependencies,
   task: Task,
 ): Promise<CsvExport> {
-  const { cacheFiles, database } = dependencies;
   const fileName = `backsoon-${getToday(dependencies)}.csv`;
-  const path = await prepareTemporaryPath(dependencies, fileName);
-  try {
-    const itemCount = await database.runRead(async executor => {
+  const { uri, result: itemCount } = await writeSnapshotFile(
+    dependencies,
+    fileName,
+    async (executor, cachePath) => {
       await assertPro(executor, 'csvExport');
-      return writeItems(
-        executor,
-        text => cacheFiles.appendText(path, text),
-        task,
-      );
-    });
-    const uri = cacheFiles.getFileUri(path);
-    return { file: { uri, fileName, mimeType: 'text/csv' }, itemCount };
-  } catch (error) {
-    const classifiedError = await classifyWriteError(dependencies, error);
-    await Promise.allSettled([cacheFiles.deleteFile(path)]);
-    throw classifiedError;
-  }
+      return writeCsv(dependencies, executor, cachePath, task);
+    },
+  );
+  return { file: { uri, fileName, mimeType: 'text/csv' }, itemCount };
 }
 
 export function shareCsv(

@@ -1,13 +1,11 @@
-import { countFieldUsage } from '../../db/csvQueries';
-import { forEachItemBatch } from '../../db/itemRepository';
 import { addToGroup } from '../../domain/collections';
 import type { ParsedRow } from '../../domain/csv/importModel';
 import { isItemActive, type Item } from '../../domain/item';
 import { normalizeSearchText } from '../../domain/text';
 import type { SqlExecutor } from '../../types/database';
 import type { Task } from '../../types/task';
-import { reportProgress } from '../reportProgress';
-import { forEachValue, splitTask } from './batches';
+import { forEachStoredItemBatch, forEachValue } from '../batches';
+import { splitTask } from '../progress';
 import { getPersonKey, type PersonMatch } from './matchPeople';
 
 type Loan = Item | ParsedRow;
@@ -72,16 +70,12 @@ async function groupStoredItems(
   executor: SqlExecutor,
   task: Task,
 ): Promise<Map<string, Item[]>> {
-  const { itemCount } = await countFieldUsage(executor);
   const itemsByKey = new Map<string, Item[]>();
-  let visitedCount = 0;
-  await forEachItemBatch(executor, items => {
+  await forEachStoredItemBatch(executor, task, items => {
     for (const item of items) {
       const personKey = getPersonKey(item.personName, item.personPhone);
       addToGroup(itemsByKey, getLoanKey(item, personKey), item);
     }
-    visitedCount += items.length;
-    return reportProgress(task, visitedCount / itemCount);
   });
   return itemsByKey;
 }

@@ -12,10 +12,11 @@ import { isItemActive, type Item } from '../../domain/item';
 import type { SqlExecutor } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';
 import type { Task } from '../../types/task';
+import { forEachBatch } from '../batches';
 import { commitChange } from '../commitChange';
 import { assertActiveItemLimit } from '../pro/gates';
+import { splitTask } from '../progress';
 import { requestNotificationPermissionOnce } from '../reminders/notificationPermission';
-import { forEachBatch, splitTask } from './batches';
 import type { PersonMatch } from './matchPeople';
 import { planImport, type ImportPlan } from './planImport';
 

@@ -9,7 +9,7 @@ import {
   MONEY_CATEGORY_ID,
   type Category,
 } from '../../domain/category';
-import { memoizeByText } from '../../domain/collections';
+import { memoizeByText } from '../../domain/csv/memoizeByText';
 import type { ImportPreview, ParsedRow } from '../../domain/csv/importModel';
 import type { Language } from '../../domain/language';
 import { normalizeSearchText } from '../../domain/text';

@@ -5,7 +5,8 @@ import type { ParsedFile, ParsedRow } from '../../domain/csv/importModel';
 import type { Person } from '../../domain/person';
 import { normalizeSearchText } from '../../domain/text';
 import type { Task } from '../../types/task';
-import { forEachValue, splitTask } from './batches';
+import { forEachValue } from '../batches';
+import { splitTask } from '../progress';
 
 export interface PersonMatch {
   /** Has the row's phone when the stored person has none. */

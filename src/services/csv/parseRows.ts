@@ -1,4 +1,4 @@
-import { memoizeByText } from '../../domain/collections';
+import { memoizeByText } from '../../domain/csv/memoizeByText';
 import { parseDateCandidates, selectDate } from '../../domain/csv/dateCells';
 import type {
   AmbiguousDate,
@@ -11,9 +11,10 @@ import { FALLBACK_CURRENCY } from '../../domain/currencies';
 import { normalizePhone } from '../../domain/phone';
 import type { Dependencies } from '../../types/dependencies';
 import type { Task } from '../../types/task';
+import { forEachValue } from '../batches';
 import { getToday } from '../environment';
 import { toReturnInstant } from '../items/returns';
-import { forEachValue, splitTask } from './batches';
+import { splitTask } from '../progress';
 import { buildVocabulary } from './buildVocabulary';
 import { detectNotation } from './detectNotation';
 

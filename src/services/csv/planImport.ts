@@ -12,7 +12,7 @@ import type { SqlExecutor } from '../../types/database';
 import type { Dependencies } from '../../types/dependencies';
 import type { Task } from '../../types/task';
 import { createDeviceFormatter } from '../environment';
-import { splitTask } from './batches';
+import { splitTask } from '../progress';
 import { findExistingRows } from './findExistingRows';
 import { matchCategories, type CategoryMatches } from './matchCategories';
 import { matchPeople, type PersonMatch } from './matchPeople';

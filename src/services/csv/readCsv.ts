@@ -14,7 +14,7 @@ import type { Dependencies } from '../../types/dependencies';
 import type { PickedDocument } from '../../types/files';
 import type { Task } from '../../types/task';
 import { readPickedDocument } from '../files/pickedDocument';
-import { reportProgress } from '../reportProgress';
+import { reportProgress } from '../progress';
 import { buildVocabulary } from './buildVocabulary';
 
 const MAX_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
@@ -118,12 +118,6 @@ function splitRows(
       complete: () => resolve(rows),
     });
   });
-}
-
-export function pickCsv({
-  documentPicker,
-}: Dependencies): Promise<PickedDocument | null> {
-  return documentPicker.pickDocument();
 }
 
 export async function readCsv(

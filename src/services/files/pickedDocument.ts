@@ -4,10 +4,13 @@ import type { PickedDocument } from '../../types/files';
 import { classifyWriteError } from './storageError';
 import { TEMPORARY_DIRECTORY } from './temporaryFiles';
 
-/**
- * Calls `readCopy` with a copy of `document` in `cacheFiles`, then deletes the copy.
- * Android cannot copy an empty document, so callers refuse `byteCount` 0 first.
- */
+export function pickDocument({
+  documentPicker,
+}: Dependencies): Promise<PickedDocument | null> {
+  return documentPicker.pickDocument();
+}
+
+/** Calls `readCopy` with a copy of `document` in `cacheFiles`, then deletes the copy. */
 export async function readPickedDocument<Result>(
   dependencies: Dependencies,
   document: PickedDocument,

@@ -1,17 +1,16 @@
 import { createBackup, shareBackup } from '../../services/backup/createBackup';
-import { readRecordCounts } from '../../services/backup/recordCounts';
 import {
   mergeBackup,
   replaceWithBackup,
 } from '../../services/backup/restoreBackup';
 import { stageBackup } from '../../services/backup/stageBackup';
+import { readRecordCounts } from '../../services/reads';
 import { callService, serviceApi } from './serviceApi';
 
 export const {
   useGetRecordCountsQuery,
   useCreateBackupMutation,
   useShareBackupMutation,
-  usePickBackupMutation,
   useStageBackupMutation,
   useMergeBackupMutation,
   useReplaceWithBackupMutation,
@@ -25,11 +24,6 @@ export const {
     shareBackup: build.mutation({
       queryFn: callService(shareBackup),
       invalidatesTags: ['Settings'],
-    }),
-    pickBackup: build.mutation({
-      queryFn: callService(({ documentPicker }) =>
-        documentPicker.pickDocument(),
-      ),
     }),
     stageBackup: build.mutation({ queryFn: callService(stageBackup) }),
     mergeBackup: build.mutation({

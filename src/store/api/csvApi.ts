@@ -1,7 +1,7 @@
 import { exportCsv, shareCsv } from '../../services/csv/exportCsv';
 import { importCsv } from '../../services/csv/importCsv';
 import { previewImport } from '../../services/csv/planImport';
-import { pickCsv, readCsv } from '../../services/csv/readCsv';
+import { readCsv } from '../../services/csv/readCsv';
 import type { Service } from '../../types/dependencies';
 import { callService, serviceApi } from './serviceApi';
 
@@ -16,7 +16,6 @@ function freezeResult<Input, Result>(
 export const {
   useExportCsvMutation,
   useShareCsvMutation,
-  usePickCsvMutation,
   useReadCsvMutation,
   usePreviewImportMutation,
   useImportCsvMutation,
@@ -24,7 +23,6 @@ export const {
   endpoints: build => ({
     exportCsv: build.mutation({ queryFn: callService(exportCsv) }),
     shareCsv: build.mutation({ queryFn: callService(shareCsv) }),
-    pickCsv: build.mutation({ queryFn: callService(pickCsv) }),
     readCsv: build.mutation({ queryFn: callService(freezeResult(readCsv)) }),
     previewImport: build.mutation({
       queryFn: callService(freezeResult(previewImport)),

@@ -12,3 +12,11 @@ export async function reportProgress(
     throw new AppError('cancelled', `task was aborted at fraction ${fraction}`);
   }
 }
+
+/** Returns two tasks that report to the first and the second half of the progress of `task`. */
+export function splitTask({ signal, onProgress }: Task): [Task, Task] {
+  return [
+    { signal, onProgress: fraction => onProgress(fraction / 2) },
+    { signal, onProgress: fraction => onProgress((1 + fraction) / 2) },
+  ];
+}

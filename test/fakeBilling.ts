@@ -1,7 +1,7 @@
 import { PRO_PRODUCT_ID } from '../src/domain/pro';
 import type { Billing, BuyResult, StorePurchase } from '../src/types/billing';
 
-export type StoreOutcome =
+type StoreOutcome =
   'purchased' | 'pending' | 'cancelled' | 'refused' | 'unreachable';
 
 export interface StoreConfiguration {

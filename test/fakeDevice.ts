@@ -19,17 +19,17 @@ export const BRITISH_LOCALE: DeviceLocale = {
   firstWeekday: 1,
 };
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** An ISO time without an offset is in the device time zone. */
   setNow(isoTime: string): void;
 }
 
-export interface FakeDevice extends Device {
+interface FakeDevice extends Device {
   enterForeground(): void;
   pressBackButton(): void;
 }
 
-export interface FakeSystemUi extends SystemUi {
+interface FakeSystemUi extends SystemUi {
   state: {
     isLaunchScreenVisible: boolean;
     appearance: Appearance;

@@ -9,15 +9,15 @@ import type { MemoryDisk } from './memoryFileStore';
 
 // Each picker reports a cancellation until a test sets its result.
 
-export interface FakePhotoPicker extends PhotoPicker {
+interface FakePhotoPicker extends PhotoPicker {
   result: PhotoPickResult;
 }
 
-export interface FakeContactPicker extends ContactPicker {
+interface FakeContactPicker extends ContactPicker {
   result: ContactPickResult;
 }
 
-export interface FakeDocumentPicker extends DocumentPicker {
+interface FakeDocumentPicker extends DocumentPicker {
   selectDocument(name: string, content: string | Uint8Array): void;
 }
 

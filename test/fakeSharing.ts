@@ -7,20 +7,20 @@ import type {
 } from '../src/types/sharing';
 import { readDiskFile, type MemoryDisk } from './memoryFileStore';
 
-export interface FakeShareSheet extends ShareSheet {
+interface FakeShareSheet extends ShareSheet {
   result: ShareResult;
   sharedFiles: (SharedFile & { content: Buffer })[];
   sharedTexts: string[];
 }
 
-export interface FakeLinkOpener extends LinkOpener {
+interface FakeLinkOpener extends LinkOpener {
   /** URL schemes that an installed app handles. */
   handledSchemes: string[];
   openedUrls: string[];
   settingsOpenCount: number;
 }
 
-export interface FakeClipboard extends Clipboard {
+interface FakeClipboard extends Clipboard {
   text: string | null;
 }
 

@@ -1,6 +1,6 @@
 import type { Task } from '../src/types/task';
 
-export interface TestTask extends Task {
+interface TestTask extends Task {
   reportedFractions: number[];
   cancelTask(): void;
 }

@@ -70,7 +70,7 @@ export const BUILT_IN_CATEGORY_IDS = [
   'money',
   'other',
 ] as const;
-export type BuiltInCategoryId = (typeof BUILT_IN_CATEGORY_IDS)[number];
+type BuiltInCategoryId = (typeof BUILT_IN_CATEGORY_IDS)[number];
 
 export const MONEY_CATEGORY_ID: BuiltInCategoryId = 'money';
 export const DEFAULT_CATEGORY_ID: BuiltInCategoryId = 'other';

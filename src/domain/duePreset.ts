@@ -7,7 +7,7 @@ import {
 } from './calendarDate';
 
 export const DUE_PRESETS = ['oneWeek', 'twoWeeks', 'oneMonth'] as const;
-export type DuePreset = (typeof DUE_PRESETS)[number];
+type DuePreset = (typeof DUE_PRESETS)[number];
 
 const DURATIONS = {
   oneWeek: { weeks: 1 },

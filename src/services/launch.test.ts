@@ -26,17 +26,26 @@ test('stored data without the welcome flag is not a first run', async () => {
   expect(await isFirstRun(dependencies)).toBe(false);
 });
 
-test('maintenance deletes unreferenced photos and temporary files', async () => {
-  const { cacheFiles, documentFiles } = dependencies;
+test('maintenance deletes only the unreferenced photos', async () => {
   const { photoPath } = await addItem(dependencies, {
     photo: buildPickedPhoto(dependencies),
   });
-  await documentFiles.appendText('photos/unreferenced.jpg', 'pixels');
-  await cacheFiles.appendText('temporary/export.csv', 'rows');
+  await dependencies.documentFiles.appendText(
+    'photos/unreferenced.jpg',
+    'pixels',
+  );
 
   await runLaunchMaintenance(dependencies);
 
   expect(await listPhotoFiles(dependencies)).toEqual([photoPath]);
+});
+
+test('maintenance deletes the temporary files', async () => {
+  const { cacheFiles } = dependencies;
+  await cacheFiles.appendText('temporary/export.csv', 'rows');
+
+  await runLaunchMaintenance(dependencies);
+
   expect(await cacheFiles.listFiles('temporary')).toEqual([]);
 });
 

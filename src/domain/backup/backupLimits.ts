@@ -3,7 +3,7 @@ import type { BackupErrorCode } from './backupErrorCode';
 
 const MEBIBYTE = 1024 * 1024;
 
-export interface BackupLimit {
+interface BackupLimit {
   name: string;
   maximum: number;
   errorCode: BackupErrorCode;

@@ -27,7 +27,7 @@ interface Photo {
   base64: string;
 }
 
-export interface BackupValidator {
+interface BackupValidator {
   /** Returns the photo in `entry`, which the validator does not retain, or else null. */
   addEntry(entry: JsonEntry): Photo | null;
   /** Runs the checks that need the whole file. */

@@ -17,7 +17,7 @@ export type JsonEntry =
   | { type: 'field'; fieldName: string; value: unknown }
   | { type: 'member'; fieldName: string; key: string; value: unknown };
 
-export interface JsonEntryReader {
+interface JsonEntryReader {
   /** Returns the entries that `bytes` completes. */
   readChunk(bytes: Uint8Array): JsonEntry[];
   assertComplete(): void;

@@ -13,7 +13,7 @@ export type LocalItem = Pick<
   'id' | 'photoPath' | 'lastAskedAt' | 'updatedAt'
 >;
 
-export interface CategoryMerge {
+interface CategoryMerge {
   addedCategories: Category[];
   /** Maps the id of a backup category to that of the category with the same name. */
   replacementIds: Map<string, string>;

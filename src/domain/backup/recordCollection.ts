@@ -4,7 +4,7 @@ import { MAX_TITLE_LENGTH } from '../item';
 import { sanitizeText } from '../text';
 import type { BackupErrorCode } from './backupErrorCode';
 
-export interface RecordCollection<Model> {
+interface RecordCollection<Model> {
   /** In file order. */
   recordsById: Map<string, Model>;
   /** Throws when `value` is invalid or repeats an id. */

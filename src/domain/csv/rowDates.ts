@@ -13,7 +13,7 @@ const ISO_INSTANT = /^(?:19|2\d)\d\d-\d\d-\d\d[T ][\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
 /** Time zones are up to 26 hours apart. */
 const MAX_TIME_ZONE_DAY_SHIFT = 2;
 
-export interface RowReturn {
+interface RowReturn {
   instant: Instant;
   date: CalendarDate;
   /** True when the file states the instant, whose `date` depends on the device time zone. */

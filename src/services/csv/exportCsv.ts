@@ -19,7 +19,7 @@ import { assertPro } from '../pro/gates';
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
 
-export interface CsvExport {
+interface CsvExport {
   file: SharedFile;
   itemCount: number;
 }

@@ -9,8 +9,8 @@ import {
   MONEY_CATEGORY_ID,
   type Category,
 } from '../../domain/category';
-import { memoizeByText } from '../../domain/csv/memoizeByText';
 import type { ImportPreview, ParsedRow } from '../../domain/csv/importModel';
+import { memoizeByText } from '../../domain/csv/memoizeByText';
 import type { Language } from '../../domain/language';
 import { normalizeSearchText } from '../../domain/text';
 import { getTranslator } from '../../i18n';

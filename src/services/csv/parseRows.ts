@@ -1,10 +1,10 @@
-import { memoizeByText } from '../../domain/csv/memoizeByText';
 import { parseDateCandidates, selectDate } from '../../domain/csv/dateCells';
 import type {
   AmbiguousDate,
   ImportSource,
   ParsedFile,
 } from '../../domain/csv/importModel';
+import { memoizeByText } from '../../domain/csv/memoizeByText';
 import { isRejectedRow, parseRow } from '../../domain/csv/parseRow';
 import type { RowContext } from '../../domain/csv/rowReader';
 import { FALLBACK_CURRENCY } from '../../domain/currencies';

@@ -24,7 +24,7 @@ export interface ImportPlan {
   categories: CategoryMatches;
 }
 
-export type PreviewResult =
+type PreviewResult =
   | { ambiguousDate: AmbiguousDate }
   | { file: ParsedFile; preview: ImportPreview };
 

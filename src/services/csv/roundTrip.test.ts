@@ -5,6 +5,7 @@ import {
   importCsvText,
   listStoredItems,
 } from '../../../test/csvFiles';
+import { buildItem } from '../../../test/itemRecords';
 import { createTestDependencies } from '../../../test/testDependencies';
 import { upsertCategories } from '../../db/categoryRepository';
 import { upsertItems } from '../../db/itemRepository';
@@ -67,21 +68,9 @@ const loanArbitrary = fc.record({
 const itemsArbitrary = fc
   .array(fc.tuple(loanArbitrary, figuresArbitrary), { minLength: 1 })
   .map(tuples =>
-    tuples.map(([loan, figures], index): Item => ({
-      id: `item-${index}`,
-      photoPath: null,
-      remind3: false,
-      remind7: false,
-      amountMinor: null,
-      currency: null,
-      quantity: null,
-      partialReturns: [],
-      lastAskedAt: null,
-      createdAt: CREATED_AT,
-      updatedAt: CREATED_AT,
-      ...loan,
-      ...figures,
-    })),
+    tuples.map(([loan, figures], index) =>
+      buildItem({ id: `item-${index}`, ...loan, ...figures }),
+    ),
   );
 
 async function createDeviceWithItems(items: Item[]) {

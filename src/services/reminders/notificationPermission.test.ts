@@ -36,9 +36,15 @@ test('saves the item when the prompt fails', async () => {
   expect((await readItem(dependencies, id)).dueDate).toBe('2027-03-11');
 });
 
-test('enableReminders prompts the first time and opens the settings afterwards', async () => {
+test('enableReminders shows only the prompt the first time', async () => {
   await enableReminders(dependencies);
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
   expect(dependencies.linkOpener.settingsOpenCount).toBe(0);
+});
+
+test('enableReminders opens the settings instead of a second prompt', async () => {
+  await enableReminders(dependencies);
 
   await enableReminders(dependencies);
 

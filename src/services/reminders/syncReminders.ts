@@ -9,7 +9,7 @@ import { selectItemNotifications } from './itemNotifications';
 import { listPlannedNotifications } from './plannedNotifications';
 
 /** 'off' means that a planned reminder will not be delivered. */
-export type ReminderStatus = 'on' | 'off';
+type ReminderStatus = 'on' | 'off';
 
 type NeedsScheduling = (
   planned: ScheduledNotification,

@@ -27,7 +27,7 @@ export type ErrorCode =
   | CsvErrorCode;
 
 /** The values of the placeholders in the translated message. */
-export interface ErrorDetails {
+interface ErrorDetails {
   [placeholder: string]: string | number | undefined;
   /** The feature that a 'proRequired' error refuses. */
   feature?: ProFeature;

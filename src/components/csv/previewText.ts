@@ -113,7 +113,12 @@ function formatAssumption(
 export function listNotices(
   t: TFunction,
   { table, options }: ImportSource,
-  { newRows, movedToMoneyCount, unknownCategoryNames }: ImportPreview,
+  {
+    newRows,
+    hasMoneyWithQuantity,
+    movedToMoneyCount,
+    unknownCategoryNames,
+  }: ImportPreview,
   isPro: boolean,
 ): string[] {
   const unusedNames = table.columns
@@ -129,6 +134,7 @@ export function listNotices(
     formatAssumption(t, newRows, 'currency'),
     movedToMoneyCount > 0 &&
       t('csv:notices.movedToMoney', { count: movedToMoneyCount }),
+    hasMoneyWithQuantity && t('csv:notices.moneyWithQuantity'),
     unknownCategoryNames.length > 0 &&
       t(isPro ? 'csv:notices.newCategories' : 'csv:notices.categoriesNeedPro', {
         names: formatNames(t, unknownCategoryNames),

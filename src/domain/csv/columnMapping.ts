@@ -13,14 +13,42 @@ import { toKeyword, type Vocabulary } from './vocabulary';
 const REQUIRED_FIELDS: CsvField[] = ['person', 'title'];
 const FIELDS_BY_PRIORITY = [...new Set([...REQUIRED_FIELDS, ...CSV_FIELDS])];
 
+const HEADER_QUALIFIER = /(?:\(([^()]*)\)|(\p{Sc}))$/u;
+
+/** Splits a header such as "Amount (EUR)" or "Amount €". `qualifier` is empty when it has none. */
+export function splitHeader(header: string): {
+  name: string;
+  qualifier: string;
+} {
+  const match = HEADER_QUALIFIER.exec(header);
+  return {
+    name: header.slice(0, match?.index),
+    qualifier: match?.[1] ?? match?.[2] ?? '',
+  };
+}
+
+/** Keeps a qualifier that is part of a known header, as in "Date (due)". */
+function toHeaderKeyword(
+  header: string,
+  { headersByField }: Vocabulary,
+): string {
+  const keyword = toKeyword(header);
+  const isKnown = [...headersByField.values()].some(keywords =>
+    keywords.includes(keyword),
+  );
+  return isKnown ? keyword : toKeyword(splitHeader(header).name);
+}
+
 export function matchHeaders(
   headers: string[],
-  { headersByField }: Vocabulary,
+  vocabulary: Vocabulary,
 ): ColumnMapping {
-  const keywords = headers.slice(0, MAX_COLUMN_COUNT).map(toKeyword);
+  const keywords = headers
+    .slice(0, MAX_COLUMN_COUNT)
+    .map(header => toHeaderKeyword(header, vocabulary));
   const mapping: ColumnMapping = {};
   for (const field of FIELDS_BY_PRIORITY) {
-    const columnIndex = headersByField
+    const columnIndex = vocabulary.headersByField
       .get(field)
       ?.map(header => keywords.indexOf(header))
       .find(index => index >= 0 && findField(mapping, index) === null);

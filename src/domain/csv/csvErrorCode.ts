@@ -6,4 +6,5 @@ export type CsvErrorCode =
   | 'csvTooFewColumns'
   | 'csvRowTooLong'
   | 'csvInvalidQuote'
+  | 'csvSeveralTables'
   | 'csvNoRows';

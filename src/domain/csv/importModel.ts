@@ -126,6 +126,8 @@ export interface ImportPreview {
   unknownCategoryNames: string[];
   /** The number of new rows that are in Money only because they have an amount. */
   movedToMoneyCount: number;
+  /** True when a new row names Money, but is in Other because it has a quantity. */
+  hasMoneyWithQuantity: boolean;
 }
 
 export interface ImportSummary {

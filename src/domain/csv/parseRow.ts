@@ -43,6 +43,12 @@ function readValidText(
   return text;
 }
 
+function readPhone(reader: RowReader): string | null {
+  return readValue(reader, 'phone') === ''
+    ? null
+    : reader.context.parsePhone(readValidText(reader, 'phone'));
+}
+
 function readDirection(reader: RowReader): Direction {
   const { options, vocabulary } = reader.context;
   const text = readValue(reader, 'direction');
@@ -96,7 +102,7 @@ function readRow(reader: RowReader): ParsedRow {
     direction: readDirection(reader),
     title: readValidText(reader, 'title'),
     personName: readValidText(reader, 'person'),
-    phone: reader.context.parsePhone(readValidText(reader, 'phone')),
+    phone: readPhone(reader),
     categoryName: readValidText(reader, 'category'),
     note: readValidText(reader, 'note') || null,
     loanDate,

@@ -20,10 +20,14 @@ function readAmount(reader: RowReader): RowAmount {
   if (text === '') {
     return { amountMinor: null, currency: null };
   }
-  const { deviceCurrency, decimalSeparator } = reader.context;
+  const { deviceCurrency, decimalSeparator, headerCurrencyLabel } =
+    reader.context;
   const { numberText, currencyLabel } = splitAmountCell(text);
   const currencyText = readValue(reader, 'currency');
-  const labels = [currencyLabel, currencyText].filter(label => label !== '');
+  const labels = [
+    currencyLabel,
+    currencyText || currencyLabel || headerCurrencyLabel,
+  ].filter(label => label !== '');
   const currency = resolveCurrency(labels, deviceCurrency);
   if (currency === null) {
     throw new RowError(
@@ -86,6 +90,14 @@ export function readFigures(
   const quantity = readQuantity(reader);
   if (amountMinor !== null && quantity !== null) {
     throw new RowError('amountWithQuantity');
+  }
+  // Beside a larger quantity, "1" can mean "yes" or one piece.
+  if (
+    quantity !== null &&
+    quantity > 1 &&
+    readValue(reader, 'returnedAt') === '1'
+  ) {
+    throw new RowError('invalidReturn', 'returnedAt');
   }
   const partialReturns = readPartialReturns(reader, currency);
   const figures = { amountMinor, currency, quantity, partialReturns };

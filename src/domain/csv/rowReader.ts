@@ -19,6 +19,8 @@ export interface RowContext {
   vocabulary: Vocabulary;
   today: CalendarDate;
   deviceCurrency: string;
+  /** The code or symbol in the header of the amount column, or an empty string. */
+  headerCurrencyLabel: string;
   decimalSeparator: DecimalSeparator;
   parseDate(text: string): CalendarDate | null;
   parsePhone(text: string): string | null;

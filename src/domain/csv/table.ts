@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { AppError } from '../errors';
-import { hasRequiredFields, matchHeaders } from './columnMapping';
+import { getCell, hasRequiredFields, matchHeaders } from './columnMapping';
 import { BASE_FIELDS } from './csvFormat';
 import {
   MAX_COLUMN_COUNT,
@@ -68,6 +68,34 @@ function listColumns(headerRow: CsvRow, rows: CsvRow[]): CsvColumn[] {
     .filter(({ header, example }) => header !== '' || example !== '');
 }
 
+/** Drops repetitions of `headerRow`. A changed one starts a table whose columns mean something else. */
+function removeRepeatedHeaders(
+  headerRow: CsvRow,
+  rows: CsvRow[],
+  vocabulary: Vocabulary,
+): CsvRow[] {
+  const mapping = matchHeaders(headerRow.cells, vocabulary);
+  const titleHeader = getCell(headerRow, mapping, 'title');
+  const laterHeaderRows = new Set(
+    rows.filter(
+      row =>
+        titleHeader !== '' &&
+        getCell(row, mapping, 'title') === titleHeader &&
+        hasRequiredFields(matchHeaders(row.cells, vocabulary)),
+    ),
+  );
+  for (const { cells, lineNumber } of laterHeaderRows) {
+    if (cells.join() !== headerRow.cells.join()) {
+      throw new AppError(
+        'csvSeveralTables',
+        `line ${lineNumber} is a second header row`,
+        { lineNumber },
+      );
+    }
+  }
+  return rows.filter(row => !laterHeaderRows.has(row));
+}
+
 /** `fileRows` are the filled rows of a file. */
 export function buildTable(
   fileRows: CsvRow[],
@@ -92,12 +120,17 @@ export function buildTable(
       `no leading row has ${MIN_COLUMN_COUNT} filled cells`,
     );
   }
+  const isOwnExport = BASE_FIELDS.every(field =>
+    headerRow.cells.includes(field),
+  );
   return {
     headerRow,
     isHeaderRecognized,
-    isOwnExport: BASE_FIELDS.every(field => headerRow.cells.includes(field)),
+    isOwnExport,
     titleRowCount: headerIndex,
     columns: listColumns(headerRow, rows),
-    rows,
+    rows: isOwnExport
+      ? rows
+      : removeRepeatedHeaders(headerRow, rows, vocabulary),
   };
 }

@@ -18,7 +18,7 @@ import type { SqlExecutor } from '../../types/database';
 
 export interface CategoryMatches extends Pick<
   ImportPreview,
-  'unknownCategoryNames' | 'movedToMoneyCount'
+  'unknownCategoryNames' | 'movedToMoneyCount' | 'hasMoneyWithQuantity'
 > {
   newCategories: Category[];
   getCategoryId(row: ParsedRow): string;
@@ -76,26 +76,29 @@ export async function matchCategories(
     }
   }
 
+  function isMoneyWithQuantity({ categoryName, quantity }: ParsedRow): boolean {
+    return (
+      quantity !== null &&
+      idByName.get(normalizeName(categoryName)) === MONEY_CATEGORY_ID
+    );
+  }
+
   /** An item with an amount is always in Money, and one with a quantity never is. */
-  function getCategoryId({
-    categoryName,
-    amountMinor,
-    quantity,
-  }: ParsedRow): string {
-    if (amountMinor !== null) {
+  function getCategoryId(row: ParsedRow): string {
+    if (row.amountMinor !== null) {
       return MONEY_CATEGORY_ID;
     }
-    const categoryId = idByName.get(normalizeName(categoryName));
-    if (categoryId === MONEY_CATEGORY_ID && quantity !== null) {
+    if (isMoneyWithQuantity(row)) {
       return DEFAULT_CATEGORY_ID;
     }
-    return categoryId ?? DEFAULT_CATEGORY_ID;
+    return idByName.get(normalizeName(row.categoryName)) ?? DEFAULT_CATEGORY_ID;
   }
 
   return {
     newCategories: isPro ? unknownCategories : [],
     unknownCategoryNames: unknownCategories.map(({ name }) => name),
     movedToMoneyCount,
+    hasMoneyWithQuantity: rows.some(isMoneyWithQuantity),
     getCategoryId,
   };
 }

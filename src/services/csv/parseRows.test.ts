@@ -188,3 +188,42 @@ test.each([
 ])('rejects with %s: %j', async (reason, cells) => {
   expect(await parseCells(cells)).toMatchObject({ lineNumber: 2, reason });
 });
+
+describe('headers with a remark', () => {
+  test.each([
+    ['Amount (EUR)', '60', 'EUR'],
+    ['Amount €', '60', 'EUR'],
+    ['Amount (EUR)', '60 CHF', 'CHF'],
+    ['Amount (net)', '60', 'GBP'],
+  ])('reads "%s" with the value "%s" in %s', async (header, text, currency) => {
+    expect(await parseCells({ [header]: text })).toMatchObject({
+      amountMinor: 6000,
+      currency,
+    });
+  });
+
+  test.each(['Due date (optional)', 'Date (due)'])(
+    'reads "%s" as the due date',
+    async header => {
+      expect(await parseCells({ [header]: '2027-03-20' })).toMatchObject({
+        dueDate: '2027-03-20',
+      });
+    },
+  );
+});
+
+test('reads the phone "n/a" as no phone', async () => {
+  expect(await parseCells({ phone: 'n/a' })).toMatchObject({ phone: null });
+});
+
+test('rejects the return "1" beside a larger quantity', async () => {
+  expect(await parseCells({ qty: '6', returned: '1' })).toMatchObject({
+    reason: 'invalidReturn',
+  });
+});
+
+test('reads "Paid back" as the return column', async () => {
+  expect(await parseCells({ 'Paid back': 'yes' })).toMatchObject({
+    returnedAt: '2027-03-10T08:00:00.000Z',
+  });
+});

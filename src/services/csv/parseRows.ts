@@ -1,3 +1,5 @@
+import { splitAmountCell } from '../../domain/csv/amountCells';
+import { getCell, splitHeader } from '../../domain/csv/columnMapping';
 import { parseDateCandidates, selectDate } from '../../domain/csv/dateCells';
 import type {
   AmbiguousDate,
@@ -51,12 +53,18 @@ export async function parseRows(
   const order = knownOrder ?? 'dayFirst';
   const deviceLocale = dependencies.device.getLocale();
   const fileLocale = table.isOwnExport ? EXPORT_LOCALE : deviceLocale;
+  const amountHeader = splitHeader(
+    getCell(table.headerRow, options.mapping, 'amount'),
+  );
   const context: RowContext = {
     options,
     columnCount: table.headerRow.cells.length,
     vocabulary,
     today: getToday(dependencies),
     deviceCurrency: deviceLocale.currencyCode ?? FALLBACK_CURRENCY,
+    headerCurrencyLabel: options.hasHeader
+      ? splitAmountCell(amountHeader.qualifier).currencyLabel
+      : '',
     decimalSeparator: notation.decimalSeparator ?? fileLocale.decimalSeparator,
     parseDate: text => selectDate(getDateCandidates(text), order),
     parsePhone: memoizeByText(text =>

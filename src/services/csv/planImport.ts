@@ -81,6 +81,7 @@ export async function planImport(
       rejectedRows,
       unknownCategoryNames: categories.unknownCategoryNames,
       movedToMoneyCount: categories.movedToMoneyCount,
+      hasMoneyWithQuantity: categories.hasMoneyWithQuantity,
     },
   };
 }

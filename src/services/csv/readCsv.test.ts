@@ -19,6 +19,7 @@ test.each([
     'a title above the header',
     'Loans, 2027\n\nitem;who\nSaw, big;Zoë\nTent;Sam',
   ],
+  ['a repeated header', 'item;who\nSaw, big;Zoë\nitem;who\nTent;Sam'],
   ['empty columns', ';item;who;;\n;Saw, big;Zoë;;\n;Tent;Sam;;'],
 ])('reads the same items from a file with %s', async (_, text) => {
   expect(
@@ -123,5 +124,14 @@ test('names the line of an unclosed quote', async () => {
   ).rejects.toMatchObject({
     code: 'csvInvalidQuote',
     details: { lineNumber: 3 },
+  });
+});
+
+test('refuses a second table and names its line', async () => {
+  await expect(
+    readContent('Item,Lent to\nSaw,Sam\n\nItem,Borrowed from\nTent,Ann'),
+  ).rejects.toMatchObject({
+    code: 'csvSeveralTables',
+    details: { lineNumber: 4 },
   });
 });

@@ -3,17 +3,24 @@ const CHARACTERS_PER_GROUP = 4;
 
 /** Encodes the bytes FF D8 FF. */
 const JPEG_SIGNATURE = '/9j/';
+const JPEG_END_MARKER = '\xff\xd9';
+/** An encoder can append padding after the end marker. */
+const END_MARKER_SEARCH_LENGTH = 1024 * CHARACTERS_PER_GROUP;
 const BASE64_PATTERN = /^[A-Za-z0-9+/]*={0,2}$/;
 
-export function hasJpegSignature(base64: string): boolean {
-  return base64.startsWith(JPEG_SIGNATURE);
+/** `base64` must be valid base64. A truncated JPEG has no end marker. */
+export function hasJpegMarkers(base64: string): boolean {
+  return (
+    base64.startsWith(JPEG_SIGNATURE) &&
+    atob(base64.slice(-END_MARKER_SEARCH_LENGTH)).includes(JPEG_END_MARKER)
+  );
 }
 
 export function isJpegBase64(text: string): boolean {
   return (
-    hasJpegSignature(text) &&
     text.length % CHARACTERS_PER_GROUP === 0 &&
-    BASE64_PATTERN.test(text)
+    BASE64_PATTERN.test(text) &&
+    hasJpegMarkers(text)
   );
 }
 

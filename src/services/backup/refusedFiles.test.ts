@@ -139,6 +139,7 @@ test.each([
     buildTextWithPhoto('/9j/4HpeGVs'),
     DAMAGED_PHOTO,
   ],
+  ['a truncated photo', buildTextWithPhoto('/9j/4HBpeGVs'), DAMAGED_PHOTO],
   ['a photo that is not a string', buildTextWithPhoto({}), DAMAGED_PHOTO],
   [
     'a photo over 8 MB',

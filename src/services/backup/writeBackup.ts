@@ -16,7 +16,7 @@ import {
 } from '../../domain/backup/backupLimits';
 import {
   getBase64Length,
-  hasJpegSignature,
+  hasJpegMarkers,
 } from '../../domain/backup/base64Photo';
 import type { Instant } from '../../domain/calendarDate';
 import { BUILT_IN_CATEGORY_IDS } from '../../domain/category';
@@ -121,7 +121,7 @@ async function writePhotos(
   for (const { itemId, title, path, byteCount } of photoFiles) {
     const base64 =
       byteCount === null ? '' : await documentFiles.readBase64(path);
-    if (hasJpegSignature(base64)) {
+    if (hasJpegMarkers(base64)) {
       // Base64 has no character that JSON escapes.
       await appendText(`${separator}${JSON.stringify(itemId)}:"${base64}"`);
       separator = ',';

@@ -15,7 +15,7 @@ import {
   usePreviewImportMutation,
   useReadCsvMutation,
 } from '../store/api/csvApi';
-import { usePickDocumentMutation as usePickCsvMutation } from '../store/api/documentsApi';
+import { usePickDocumentMutation } from '../store/api/documentsApi';
 import { clearAllListFilters } from '../store/listFiltersSlice';
 import { useActionRunner } from './useActionRunner';
 import { useTask } from './useTask';
@@ -55,7 +55,7 @@ export function useCsvImport(): CsvImport {
   const { progress, startTask, cancelTask } = useTask();
   const dispatch = useDispatch();
   const runAction = useActionRunner();
-  const [pickCsv, { isLoading: isPicking }] = usePickCsvMutation();
+  const [pickDocument, { isLoading: isPicking }] = usePickDocumentMutation();
   const [readCsv] = useReadCsvMutation();
   const [previewImport] = usePreviewImportMutation();
   const [importCsv] = useImportCsvMutation();
@@ -83,7 +83,7 @@ export function useCsvImport(): CsvImport {
   }
 
   async function openFile(): Promise<ImportStep> {
-    const document = await pickCsv().unwrap();
+    const document = await pickDocument().unwrap();
     if (document === null) {
       return step;
     }

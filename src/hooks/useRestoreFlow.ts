@@ -6,7 +6,7 @@ import {
   useReplaceWithBackupMutation,
   useStageBackupMutation,
 } from '../store/api/backupApi';
-import { usePickDocumentMutation as usePickBackupMutation } from '../store/api/documentsApi';
+import { usePickDocumentMutation } from '../store/api/documentsApi';
 import { clearAllListFilters } from '../store/listFiltersSlice';
 import type { PickedDocument } from '../types/files';
 import { useActionRunner } from './useActionRunner';
@@ -34,7 +34,7 @@ export function useRestoreFlow(): RestoreFlow {
   const { progress, startTask, cancelTask } = useTask();
   const dispatch = useDispatch();
   const runAction = useActionRunner();
-  const [pickBackup, { isLoading: isPicking }] = usePickBackupMutation();
+  const [pickDocument, { isLoading: isPicking }] = usePickDocumentMutation();
   const [stageBackup] = useStageBackupMutation();
   const [mergeBackup] = useMergeBackupMutation();
   const [replaceWithBackup] = useReplaceWithBackupMutation();
@@ -86,7 +86,7 @@ export function useRestoreFlow(): RestoreFlow {
     isPicking,
     chooseFile: () =>
       runAction(async () => {
-        const document = await pickBackup().unwrap();
+        const document = await pickDocument().unwrap();
         if (document !== null) {
           startValidation(document);
         }

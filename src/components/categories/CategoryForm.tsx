@@ -6,6 +6,7 @@ import { v4 as generateUuid } from 'uuid';
 import {
   CATEGORY_ICON_NAMES,
   categoryDraftSchema,
+  DEFAULT_CATEGORY_ICON,
   MAX_CATEGORY_NAME_LENGTH,
   type Category,
   type CategoryDraft,
@@ -36,7 +37,7 @@ export function CategoryForm({ category, onDone }: Props): ReactElement {
       defaultValues: {
         id: categoryId,
         name: category?.name ?? '',
-        icon: category?.icon ?? 'package',
+        icon: category?.icon ?? DEFAULT_CATEGORY_ICON,
       },
     },
   );

@@ -42,6 +42,17 @@ describe('six chairs lent on 1 March, with four back on 5 March', () => {
     });
   });
 
+  test('reopens the item when its quantity is raised after the last entry', async () => {
+    await recordEntry('second', 2);
+
+    await addItem(dependencies, { id: itemId, quantityText: '8' });
+
+    expect(await readState()).toMatchObject({
+      outstandingValue: 2,
+      returnedAt: null,
+    });
+  });
+
   test('records a double submission once', async () => {
     await Promise.all([recordEntry('second', 1), recordEntry('second', 1)]);
 

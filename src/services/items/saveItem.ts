@@ -9,6 +9,7 @@ import {
   type ItemDraft,
 } from '../../domain/itemDraft';
 import {
+  findClosingEntry,
   getOutstandingValue,
   isOutstandingValueValid,
 } from '../../domain/outstanding';
@@ -112,17 +113,23 @@ async function buildNewItem(
   return item;
 }
 
-function buildEditedItem(
+async function buildEditedItem(
   dependencies: Dependencies,
+  executor: SqlExecutor,
   storedItem: Item,
   fields: EditableFields,
-): Item {
+): Promise<Item> {
   const item = reviseItem(dependencies, storedItem, fields);
   // An unchanged date stays valid after travel to a time zone where it is tomorrow.
   if (item.loanDate !== storedItem.loanDate) {
     assertLoanDateAllowed(dependencies, item);
   }
   assertPartialReturnsFit(storedItem, item);
+  // Raising a figure that partial returns had paid off leaves a remainder outstanding.
+  if (findClosingEntry(storedItem) && !findClosingEntry(item)) {
+    await assertActiveItemLimit(executor, 1);
+    return { ...item, returnedAt: null };
+  }
   return item;
 }
 
@@ -161,7 +168,7 @@ async function writeItemRow(
   const savedItem =
     storedItem === null
       ? await buildNewItem(dependencies, executor, fields)
-      : buildEditedItem(dependencies, storedItem, fields);
+      : await buildEditedItem(dependencies, executor, storedItem, fields);
   await upsertItems(executor, [savedItem]);
   return {
     savedItem,

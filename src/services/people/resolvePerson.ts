@@ -22,6 +22,26 @@ async function addPerson(
   return person;
 }
 
+/**
+ * Selects the person whom a contact with an unknown id stands for: the one with its
+ * phone, as after a restore, or else the only namesake if that was typed without a phone.
+ */
+function selectNamesake(
+  namesakes: Person[],
+  phone: string | null,
+): Person | undefined {
+  const typedPerson = namesakes.find(
+    person => person.phone === null && person.contactId === null,
+  );
+  if (phone === null) {
+    return typedPerson;
+  }
+  return (
+    namesakes.find(person => person.phone === phone) ??
+    (namesakes.length === 1 ? typedPerson : undefined)
+  );
+}
+
 async function resolveContact(
   dependencies: Dependencies,
   executor: SqlExecutor,
@@ -33,14 +53,9 @@ async function resolveContact(
     contact.phone ?? '',
     dependencies.device.getLocale().regionCode,
   );
-  // A restored or typed person has no contactId, and is recognized by name and phone.
-  // Without a phone, a namesake who is linked to another contact is another person.
   const knownPerson =
     (await findPersonByContactId(executor, contactId)) ??
-    (await listPeopleByName(executor, name)).find(
-      person =>
-        person.phone === phone && (phone !== null || person.contactId === null),
-    );
+    selectNamesake(await listPeopleByName(executor, name), phone);
   if (knownPerson === undefined) {
     return addPerson(dependencies, executor, {
       id: generateUuid(),

@@ -105,6 +105,16 @@ describe('contacts', () => {
     },
   );
 
+  test('a contact links to the only namesake, who was typed without a phone', async () => {
+    await addItem(dependencies, { personName: 'Sam' });
+
+    await pickSam('contact-1', E164_PHONE);
+
+    expect(await listPeople()).toMatchObject([
+      { contactId: 'contact-1', phone: E164_PHONE },
+    ]);
+  });
+
   test('a changed contactId relinks the person with the same name and phone', async () => {
     await pickSam('contact-1', E164_PHONE);
 

@@ -1,9 +1,11 @@
+import { addItem } from '../../test/builders';
 import { insertItems } from '../../test/itemRecords';
 import {
   createTestDependencies,
   type TestDependencies,
 } from '../../test/testDependencies';
 import { ITEM_SORTS, type ItemListQuery } from '../domain/itemList';
+import { savePerson } from '../services/people/savePerson';
 import { listItemPage, listTitleSuggestions } from './itemListQueries';
 
 const LENT_QUERY = {
@@ -183,3 +185,17 @@ test('lists items with equal sort keys in insertion order', async () => {
 
   expect(items.map(({ id }) => id)).toEqual(['c', 'a', 'b']);
 });
+
+test.each([
+  ['maya', ['Drill']],
+  ['sam', []],
+])(
+  'after Sam is renamed to Maya, "%s" finds %j',
+  async (searchText, expected) => {
+    const { personId } = await addItem(dependencies, { personName: 'Sam' });
+
+    await savePerson(dependencies, { id: personId, name: 'Maya', phone: '' });
+
+    expect(await listTitles({ ...LENT_QUERY, searchText })).toEqual(expected);
+  },
+);

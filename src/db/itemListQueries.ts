@@ -24,8 +24,7 @@ const PERSON_ORDER = `returnedAt DESC NULLS FIRST, direction DESC, ${ACTIVE_ORDE
 
 function buildSearchConditions(searchText: string): SqlFragment[] {
   return splitSearchWords(searchText).map(word => ({
-    sql: `instr(searchTitle, ?) OR instr(searchNote, ?)
-          OR personId IN (SELECT id FROM people WHERE instr(searchName, ?))`,
+    sql: 'instr(searchTitle, ?) OR instr(searchPersonName, ?) OR instr(searchNote, ?)',
     parameters: [word, word, word],
   }));
 }

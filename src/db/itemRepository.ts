@@ -10,6 +10,7 @@ import {
   WRITTEN_ITEM_COLUMNS,
   type ItemRow,
 } from './itemRow';
+import { getSearchNamesById } from './personRepository';
 import { querySingleRow, queryValue, upsertRows } from './statements';
 
 const ITEM_BATCH_SIZE = 1000;
@@ -140,15 +141,19 @@ export function setLastAskedAt(
   );
 }
 
-export function upsertItems(
+export async function upsertItems(
   executor: SqlExecutor,
   items: Item[],
 ): Promise<void> {
+  const searchNames = await getSearchNamesById(
+    executor,
+    items.map(item => item.personId),
+  );
   return upsertRows(
     executor,
     'items',
     WRITTEN_ITEM_COLUMNS,
-    items.map(encodeItemRow),
+    items.map(item => encodeItemRow(item, searchNames)),
   );
 }
 

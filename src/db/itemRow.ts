@@ -11,6 +11,8 @@ interface EncodedFields {
 interface DerivedFields {
   searchTitle: string;
   searchNote: string;
+  /** Null for an unknown person, which the schema refuses. */
+  searchPersonName: string | null;
   outstandingValue: number | null;
 }
 
@@ -47,6 +49,7 @@ export const WRITTEN_ITEM_COLUMNS = [
   ...MODEL_COLUMNS,
   'searchTitle',
   'searchNote',
+  'searchPersonName',
   'outstandingValue',
 ] as const;
 
@@ -59,7 +62,10 @@ export const SELECT_LABELED_ITEMS = `
     (SELECT icon FROM categories WHERE categories.id = categoryId) AS categoryIcon
   FROM items`;
 
-export function encodeItemRow(item: Item): ItemRow & DerivedFields {
+export function encodeItemRow(
+  item: Item,
+  searchNamesByPersonId: Map<string, string>,
+): ItemRow & DerivedFields {
   return {
     ...item,
     remind3: Number(item.remind3),
@@ -67,6 +73,7 @@ export function encodeItemRow(item: Item): ItemRow & DerivedFields {
     partialReturns: JSON.stringify(item.partialReturns),
     searchTitle: normalizeSearchText(item.title),
     searchNote: normalizeSearchText(item.note ?? ''),
+    searchPersonName: searchNamesByPersonId.get(item.personId) ?? null,
     outstandingValue: getOutstandingValue(item),
   };
 }

@@ -68,6 +68,17 @@ export function listAllPeople(executor: SqlExecutor): Promise<Person[]> {
   );
 }
 
+export async function getSearchNamesById(
+  executor: SqlExecutor,
+  personIds: string[],
+): Promise<Map<string, string>> {
+  const rows = await executor.queryRows<{ id: string; searchName: string }>(
+    'SELECT id, searchName FROM people WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(personIds)],
+  );
+  return new Map(rows.map(({ id, searchName }) => [id, searchName]));
+}
+
 export async function hasAnyPerson(executor: SqlExecutor): Promise<boolean> {
   return (
     (await queryValue(executor, 'SELECT EXISTS (SELECT 1 FROM people)')) === 1

@@ -41,6 +41,7 @@ export const INITIAL_SCHEMA = `
     categoryId TEXT NOT NULL REFERENCES categories (id),
     searchTitle TEXT NOT NULL,
     searchNote TEXT NOT NULL,
+    searchPersonName TEXT NOT NULL, -- a copy, so that a search reads one table
     title TEXT NOT NULL,
     note TEXT,
     photoPath TEXT,
@@ -75,6 +76,11 @@ export const INITIAL_SCHEMA = `
     WHERE returnedAt IS NULL AND currency IS NOT NULL;
   CREATE INDEX activeItemsWithReminder ON items (dueDate, direction, remind3, remind7, id)
     WHERE returnedAt IS NULL AND dueDate IS NOT NULL;
+  CREATE TRIGGER copyPersonName AFTER UPDATE OF searchName ON people
+    WHEN new.searchName <> old.searchName
+  BEGIN
+    UPDATE items SET searchPersonName = new.searchName WHERE personId = new.id;
+  END;
 
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),

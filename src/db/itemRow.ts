@@ -11,8 +11,7 @@ interface EncodedFields {
 interface DerivedFields {
   searchTitle: string;
   searchNote: string;
-  /** Null for an unknown person, which the schema refuses. */
-  searchPersonName: string | null;
+  searchPersonName: string;
   outstandingValue: number | null;
 }
 
@@ -73,7 +72,7 @@ export function encodeItemRow(
     partialReturns: JSON.stringify(item.partialReturns),
     searchTitle: normalizeSearchText(item.title),
     searchNote: normalizeSearchText(item.note ?? ''),
-    searchPersonName: searchNamesByPersonId.get(item.personId) ?? null,
+    searchPersonName: searchNamesByPersonId.get(item.personId) ?? '',
     outstandingValue: getOutstandingValue(item),
   };
 }

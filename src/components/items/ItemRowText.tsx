@@ -10,6 +10,9 @@ import { Badge } from '../common/Badge';
 import { NumericText } from '../common/NumericText';
 import { Icon } from '../icons/Icon';
 
+/** A longer title that is shown in full needs the width of the date column too. */
+const MAX_NARROW_TITLE_LENGTH = 32;
+
 interface Props {
   item: LabeledItem;
   subtitle: string;
@@ -24,7 +27,10 @@ export function ItemRowText({
 }: Props): ReactElement {
   const formatter = useFormatter();
   const { t, today, formatFigure } = formatter;
-  const layout = useHasLargeText() ? stackedLayout : columnLayout;
+  const needsFullWidth =
+    maxTitleLines === undefined && item.title.length > MAX_NARROW_TITLE_LENGTH;
+  const layout =
+    useHasLargeText() || needsFullWidth ? stackedLayout : columnLayout;
   const isOverdue = isItemOverdue(item, today);
   const figure = formatFigure(item);
   const endDate = formatEndDate(formatter, item);

@@ -20,9 +20,10 @@ export function splitHeader(header: string): {
   name: string;
   qualifier: string;
 } {
-  const match = HEADER_QUALIFIER.exec(header);
+  const text = header.normalize('NFKC');
+  const match = HEADER_QUALIFIER.exec(text);
   return {
-    name: header.slice(0, match?.index),
+    name: text.slice(0, match?.index),
     qualifier: match?.[1] ?? match?.[2] ?? '',
   };
 }

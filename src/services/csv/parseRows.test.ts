@@ -192,6 +192,7 @@ test.each([
 describe('headers with a remark', () => {
   test.each([
     ['Amount (EUR)', '60', 'EUR'],
+    ['Amount（EUR）', '60', 'EUR'],
     ['Amount €', '60', 'EUR'],
     ['Amount (EUR)', '60 CHF', 'CHF'],
     ['Amount (net)', '60', 'GBP'],

@@ -24,10 +24,10 @@ function readAmount(reader: RowReader): RowAmount {
     reader.context;
   const { numberText, currencyLabel } = splitAmountCell(text);
   const currencyText = readValue(reader, 'currency');
-  const labels = [
-    currencyLabel,
-    currencyText || currencyLabel || headerCurrencyLabel,
-  ].filter(label => label !== '');
+  const hasOwnCurrency = currencyLabel !== '' || currencyText !== '';
+  const labels = (
+    hasOwnCurrency ? [currencyLabel, currencyText] : [headerCurrencyLabel]
+  ).filter(label => label !== '');
   const currency = resolveCurrency(labels, deviceCurrency);
   if (currency === null) {
     throw new RowError(

@@ -167,6 +167,16 @@ test.each([
   },
 );
 
+test('says that a Money row with a quantity goes in Other', async () => {
+  await openFile('Item,Who,Category,Qty\nCoins,Sam,Money,3');
+
+  expect(
+    screen.getByText(
+      'Money holds amounts, so items with a quantity go in Other.',
+    ),
+  ).toBeOnTheScreen();
+});
+
 test('requires a person column before the preview', async () => {
   await openFile('Item,Pal\nSaw,Sam');
 

@@ -25,6 +25,7 @@ async function addPerson(
 /**
  * Selects the person whom a contact with an unknown id stands for: the one with its
  * phone, as after a restore, or else the only namesake if that was typed without a phone.
+ * A contact without a phone matches the first such typed namesake.
  */
 function selectNamesake(
   namesakes: Person[],

@@ -20,6 +20,18 @@ test('amount', async ({ page, openApp, captureScreen }) => {
   await captureScreen('returned');
 });
 
+test('partial returns', async ({ page, openApp, captureScreen }) => {
+  await openApp({ seed: 'sample', pro: '1' });
+  await pressRow(page, 'Concert tickets');
+  await page.getByRole('button', { name: /^Remove / }).click();
+  await captureScreen('remove-entry-dialog');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Edit');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('10');
+  await pressButton(page, 'Save');
+  await captureScreen('amount-conflict');
+});
+
 test('photo', async ({ page, openApp, captureScreen }) => {
   await openApp({ seed: 'sample', notifications: 'denied' });
   await pressRow(page, 'Cordless drill');

@@ -6,9 +6,12 @@ import {
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 import type { ProFeature } from '../domain/pro';
+import { translateError } from '../i18n/failures';
 import { useLoadSettingsMutation } from '../store/api/settingsApi';
+import { useFormatter } from './useFormatter';
 import { useOverlayCloser } from './useOverlay';
 import { useRequiredContext } from './useRequiredContext';
+import { useToast } from './useToast';
 
 function waitUntilPaywallCloses(
   navigation: NavigationContainerRef<ParamListBase>,
@@ -29,11 +32,14 @@ function waitUntilPaywallCloses(
 
 /**
  * Returns a function that opens the paywall for a free user, and resolves to whether
- * the user has Pro once it has closed.
+ * the user has Pro once it has closed. A failed settings read shows a toast and
+ * resolves to false.
  */
 export function useProGate(): (feature: ProFeature) => Promise<boolean> {
   // Unlike a screen's navigation object, the container outlives the calling screen.
   const navigation = useRequiredContext(NavigationContainerRefContext);
+  const { t } = useFormatter();
+  const showToast = useToast();
   const closeOverlays = useOverlayCloser();
   const [loadSettings] = useLoadSettingsMutation({
     selectFromResult: () => ({}),
@@ -42,21 +48,26 @@ export function useProGate(): (feature: ProFeature) => Promise<boolean> {
   return useCallback(
     async feature => {
       async function hasPro(): Promise<boolean> {
-        const { data: settings } = await loadSettings();
-        return settings?.isPro === true;
+        const settings = await loadSettings().unwrap();
+        return settings.isPro;
       }
 
-      if (await hasPro()) {
-        return true;
-      }
-      if (!(await closeOverlays())) {
+      try {
+        if (await hasPro()) {
+          return true;
+        }
+        if (!(await closeOverlays())) {
+          return false;
+        }
+        Keyboard.dismiss();
+        navigation.navigate('Paywall', { feature });
+        await waitUntilPaywallCloses(navigation);
+        return await hasPro();
+      } catch (error) {
+        showToast({ text: translateError(t, error), isError: true });
         return false;
       }
-      Keyboard.dismiss();
-      navigation.navigate('Paywall', { feature });
-      await waitUntilPaywallCloses(navigation);
-      return hasPro();
     },
-    [closeOverlays, loadSettings, navigation],
+    [closeOverlays, loadSettings, navigation, showToast, t],
   );
 }

@@ -4,18 +4,20 @@ import { useQueryReloader } from '../../hooks/useQueryReloader';
 import { DeletedState } from './DeletedState';
 import { ErrorState } from './ErrorState';
 import { ScrollContent } from './ScrollContent';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonVariant } from './Skeleton';
 
 const NOT_FOUND_CODES: ErrorCode[] = ['itemNotFound', 'personNotFound'];
 
 interface Props<Data> {
   query: { data?: Data; error?: unknown };
+  skeletonVariant?: SkeletonVariant;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the error or loading state of `query`, or else `children` with its data. */
 export function QueryContent<Data>({
   query: { data, error },
+  skeletonVariant = 'list',
   children,
 }: Props<Data>): ReactNode {
   const reloadQueries = useQueryReloader();
@@ -31,5 +33,9 @@ export function QueryContent<Data>({
       </ScrollContent>
     );
   }
-  return data === undefined ? <Skeleton /> : children(data);
+  return data === undefined ? (
+    <Skeleton variant={skeletonVariant} />
+  ) : (
+    children(data)
+  );
 }

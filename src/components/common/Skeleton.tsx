@@ -5,9 +5,18 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { Card } from './Card';
 
-const ROW_OPACITIES = [1, 0.8, 0.6, 0.4, 0.2];
+export type SkeletonVariant = 'list' | 'detail';
 
-export function Skeleton(): ReactElement {
+const ROW_OPACITIES: Record<SkeletonVariant, number[]> = {
+  list: [1, 0.8, 0.6, 0.4, 0.2],
+  detail: [0.8, 0.4],
+};
+
+interface Props {
+  variant: SkeletonVariant;
+}
+
+export function Skeleton({ variant }: Props): ReactElement {
   const { t } = useFormatter();
   const fill = { backgroundColor: useTheme().colors.border };
   return (
@@ -17,7 +26,14 @@ export function Skeleton(): ReactElement {
       aria-label={t('common:loading')}
       style={styles.list}
     >
-      {ROW_OPACITIES.map(opacity => (
+      {variant === 'detail' && (
+        <View style={styles.header}>
+          <View style={[styles.picture, fill]} />
+          <View style={[styles.line, styles.titleLine, fill]} />
+          <View style={[styles.line, styles.shortLine, fill]} />
+        </View>
+      )}
+      {ROW_OPACITIES[variant].map(opacity => (
         <Card key={opacity} style={[styles.row, { opacity }]}>
           <View style={[styles.tile, fill]} />
           <View style={styles.lines}>
@@ -37,9 +53,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.xs,
   },
+  header: { gap: SPACING.md, marginBottom: SPACING.md },
+  picture: { height: 140, borderRadius: RADIUS.card },
   row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   tile: { width: 52, height: 52, borderRadius: RADIUS.tile },
   lines: { flex: 1, gap: SPACING.sm },
   line: { width: '65%', height: 12, borderRadius: RADIUS.round },
+  titleLine: { height: 24 },
   shortLine: { width: '35%' },
 });

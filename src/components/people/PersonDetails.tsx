@@ -82,7 +82,7 @@ export function PersonDetails({ person }: Props): ReactElement {
 
   return (
     <>
-      <QueryContent query={list}>
+      <QueryContent query={list} skeletonVariant="detail">
         {items => (
           <CardList
             data={buildPersonListRows(items, list.hasNextPage)}
@@ -90,11 +90,7 @@ export function PersonDetails({ person }: Props): ReactElement {
             renderItem={({ item }) => renderRow(item)}
             onEndReached={list.loadNextPage}
             ListHeaderComponent={
-              <PersonHeader
-                person={person}
-
-                onReturnAll={returnAll}
-              />
+              <PersonHeader person={person} onReturnAll={returnAll} />
             }
           />
         )}

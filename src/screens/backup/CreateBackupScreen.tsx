@@ -76,7 +76,7 @@ export function CreateBackupScreen(): ReactElement {
       );
     }
     return (
-      <QueryContent query={countsQuery}>
+      <QueryContent query={countsQuery} skeletonVariant="detail">
         {counts =>
           hasAnyRecord(counts) ? (
             <BackupIntro counts={counts} onCreate={startBackup} />

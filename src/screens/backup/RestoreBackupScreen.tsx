@@ -56,7 +56,7 @@ export function RestoreBackupScreen({
         );
       case 'preview':
         return (
-          <QueryContent query={localCountsQuery}>
+          <QueryContent query={localCountsQuery} skeletonVariant="detail">
             {localCounts => (
               <RestorePreview
                 backup={step.backup}

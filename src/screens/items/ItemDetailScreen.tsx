@@ -61,7 +61,7 @@ export function ItemDetailScreen({
           </>
         )}
       </ScreenHeader>
-      <QueryContent query={itemQuery}>
+      <QueryContent query={itemQuery} skeletonVariant="detail">
         {item => <ItemDetails item={item} />}
       </QueryContent>
     </Screen>

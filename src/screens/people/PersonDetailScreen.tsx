@@ -82,7 +82,7 @@ export function PersonDetailScreen({
           </>
         )}
       </ScreenHeader>
-      <QueryContent query={personQuery}>
+      <QueryContent query={personQuery} skeletonVariant="detail">
         {person => <PersonDetails person={person} />}
       </QueryContent>
       {isEditing && personQuery.data && (

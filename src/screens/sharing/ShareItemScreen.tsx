@@ -16,7 +16,7 @@ export function ShareItemScreen({
   return (
     <Screen>
       <ScreenHeader title={t('items:actions.shareImage')} />
-      <QueryContent query={itemQuery}>
+      <QueryContent query={itemQuery} skeletonVariant="detail">
         {item => (
           <SharePreview
             items={[item]}

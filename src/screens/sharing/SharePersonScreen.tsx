@@ -16,7 +16,7 @@ export function SharePersonScreen({
   return (
     <Screen>
       <ScreenHeader title={t('people:shareList')} />
-      <QueryContent query={itemsQuery}>
+      <QueryContent query={itemsQuery} skeletonVariant="detail">
         {items => <PersonSharePreview name={name} items={items} />}
       </QueryContent>
     </Screen>

@@ -6,11 +6,10 @@ import { waitForDelay } from './waitForDelay';
 const SLOW_OPERATION_DELAY_MS = 3000;
 
 async function injectFaults(accessType: 'reads' | 'writes'): Promise<void> {
-  const options = getOptions();
-  if (options.database === 'slow') {
+  if (getOptions().database === 'slow') {
     await waitForDelay(SLOW_OPERATION_DELAY_MS);
   }
-  if (options[accessType] === 'failing') {
+  if (getOptions()[accessType] === 'failing') {
     throw new Error(
       `The database operation is rejected with ${accessType}=failing.`,
     );

@@ -1,5 +1,14 @@
+import type { Page } from '@playwright/test';
 import { pressButton, pressRow, selectOption } from '../appActions';
 import { test } from './fixtures';
+
+async function deleteOpenItem(page: Page): Promise<void> {
+  await pressButton(page, 'Delete');
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
+}
 
 test('amount', async ({ page, openApp, captureScreen }) => {
   await openApp({ seed: 'sample', pro: '1' });
@@ -38,8 +47,7 @@ test('photo', async ({ page, openApp, captureScreen }) => {
   await pressButton(page, 'View photo');
   await captureScreen('photo');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Delete');
-  await pressButton(page, 'Delete');
+  await deleteOpenItem(page);
   await captureScreen('deleted-toast');
 });
 
@@ -71,8 +79,7 @@ test('deleted item', async ({ page, openApp, captureScreen }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Priya has it');
   await pressRow(page, 'Pasta maker');
-  await pressButton(page, 'Delete');
-  await pressButton(page, 'Delete');
+  await deleteOpenItem(page);
   await page.getByText('Pasta maker deleted').waitFor();
   await pressButton(page, 'Back');
   await captureScreen('deleted');

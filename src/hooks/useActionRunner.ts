@@ -1,9 +1,7 @@
 import { useCallback } from 'react';
 import { toFailure } from '../domain/errors';
-import { translateError } from '../i18n/failures';
-import { useFormatter } from './useFormatter';
+import { useErrorToast } from './useErrorToast';
 import { useProGate } from './useProGate';
-import { useToast } from './useToast';
 
 type Action = () => Promise<unknown>;
 
@@ -12,8 +10,7 @@ type Action = () => Promise<unknown>;
  * Pro opens the paywall and runs again after a purchase; other errors become a toast.
  */
 export function useActionRunner(): (action: Action) => Promise<void> {
-  const { t } = useFormatter();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const requestPro = useProGate();
 
   return useCallback(
@@ -23,12 +20,12 @@ export function useActionRunner(): (action: Action) => Promise<void> {
       } catch (error) {
         const { feature } = toFailure(error).details;
         if (feature === undefined) {
-          showToast({ text: translateError(t, error), isError: true });
+          showError(error);
         } else if (await requestPro(feature)) {
           await runAction(action);
         }
       }
     },
-    [requestPro, showToast, t],
+    [requestPro, showError],
   );
 }

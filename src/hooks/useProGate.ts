@@ -6,12 +6,10 @@ import {
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 import type { ProFeature } from '../domain/pro';
-import { translateError } from '../i18n/failures';
 import { useLoadSettingsMutation } from '../store/api/settingsApi';
-import { useFormatter } from './useFormatter';
+import { useErrorToast } from './useErrorToast';
 import { useOverlayCloser } from './useOverlay';
 import { useRequiredContext } from './useRequiredContext';
-import { useToast } from './useToast';
 
 function waitUntilPaywallCloses(
   navigation: NavigationContainerRef<ParamListBase>,
@@ -38,8 +36,7 @@ function waitUntilPaywallCloses(
 export function useProGate(): (feature: ProFeature) => Promise<boolean> {
   // Unlike a screen's navigation object, the container outlives the calling screen.
   const navigation = useRequiredContext(NavigationContainerRefContext);
-  const { t } = useFormatter();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const closeOverlays = useOverlayCloser();
   const [loadSettings] = useLoadSettingsMutation({
     selectFromResult: () => ({}),
@@ -64,10 +61,10 @@ export function useProGate(): (feature: ProFeature) => Promise<boolean> {
         await waitUntilPaywallCloses(navigation);
         return await hasPro();
       } catch (error) {
-        showToast({ text: translateError(t, error), isError: true });
+        showError(error);
         return false;
       }
     },
-    [closeOverlays, loadSettings, navigation, showToast, t],
+    [closeOverlays, loadSettings, navigation, showError],
   );
 }

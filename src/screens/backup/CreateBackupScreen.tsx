@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { BackupIntro } from '../../components/backup/BackupIntro';
 import { BackupResult } from '../../components/backup/BackupResult';
 import { EmptyBackupState } from '../../components/backup/EmptyBackupState';
@@ -9,7 +9,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { hasAnyRecord, type BackupFile } from '../../domain/backup/backup';
-import { useActionRunner } from '../../hooks/useActionRunner';
+import { useFileSharing } from '../../hooks/useFileSharing';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTask } from '../../hooks/useTask';
 import {
@@ -20,21 +20,14 @@ import {
 
 export function CreateBackupScreen(): ReactElement {
   const { t } = useFormatter();
-  const runAction = useActionRunner();
   const { progress, startTask, cancelTask } = useTask();
   const countsQuery = useGetRecordCountsQuery();
   const [createBackup, { data: createdFile, error, isLoading: isCreating }] =
     useCreateBackupMutation();
   const [shareBackup, { isLoading: isSharing }] = useShareBackupMutation();
-  const [isShared, setIsShared] = useState(false);
-
-  function shareFile(file: BackupFile): void {
-    runAction(async () => {
-      if ((await shareBackup(file).unwrap()) === 'shared') {
-        setIsShared(true);
-      }
-    });
-  }
+  const { isShared, shareFile } = useFileSharing((file: BackupFile) =>
+    shareBackup(file).unwrap(),
+  );
 
   async function startBackup(): Promise<void> {
     const task = startTask();

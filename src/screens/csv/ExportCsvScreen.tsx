@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ErrorState } from '../../components/common/ErrorState';
 import { ProgressState } from '../../components/common/ProgressState';
@@ -7,7 +7,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { ExportResult } from '../../components/csv/ExportResult';
-import { useActionRunner } from '../../hooks/useActionRunner';
+import { useFileSharing } from '../../hooks/useFileSharing';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTask } from '../../hooks/useTask';
 import {
@@ -19,19 +19,12 @@ import type { SharedFile } from '../../types/sharing';
 export function ExportCsvScreen(): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
-  const runAction = useActionRunner();
   const { progress, startTask, cancelTask } = useTask();
   const [exportCsv, { data: csvExport, error }] = useExportCsvMutation();
   const [shareCsv, sharing] = useShareCsvMutation();
-  const [isShared, setIsShared] = useState(false);
-
-  function shareFile(file: SharedFile): Promise<void> {
-    return runAction(async () => {
-      if ((await shareCsv(file).unwrap()) === 'shared') {
-        setIsShared(true);
-      }
-    });
-  }
+  const { isShared, shareFile } = useFileSharing((file: SharedFile) =>
+    shareCsv(file).unwrap(),
+  );
 
   const startExport = useLatestCallback(async () => {
     const task = startTask();

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { getLatestDate, type CalendarDate } from './calendarDate';
 import { isItemActive, type Item, type PartialReturn } from './item';
+import { parseAmountMinor, type DecimalSeparator } from './money';
 import { convertToAsciiDigits } from './text';
 
 interface MeasuredItem extends Pick<Item, 'amountMinor' | 'quantity'> {
@@ -18,6 +19,17 @@ export function parseQuantity(text: string): number | null {
     return null;
   }
   return quantitySchema.safeParse(Number(digits)).data ?? null;
+}
+
+/** Returns minor units of `currency`, or a piece count without one; null when `text` is invalid. */
+export function parsePartialReturnValue(
+  text: string,
+  currency: string | null,
+  decimalSeparator: DecimalSeparator,
+): number | null {
+  return currency === null
+    ? parseQuantity(text)
+    : parseAmountMinor(text, currency, decimalSeparator);
 }
 
 /** Returns the amount in minor units or the quantity; null when the item has neither. */

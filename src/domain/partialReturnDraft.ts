@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { calendarDateSchema, type CalendarDate } from './calendarDate';
 import type { Item, PartialReturn } from './item';
-import { parseAmountMinor, type DecimalSeparator } from './money';
-import { getOutstandingValue, parseQuantity } from './outstanding';
+import type { DecimalSeparator } from './money';
+import { getOutstandingValue, parsePartialReturnValue } from './outstanding';
 
 /** The values of the "Part returned" form. */
 export interface PartialReturnDraft {
@@ -22,9 +22,7 @@ export function createPartialReturnSchema(
     value: z
       .string()
       .transform(text =>
-        currency === null
-          ? parseQuantity(text)
-          : parseAmountMinor(text, currency, decimalSeparator),
+        parsePartialReturnValue(text, currency, decimalSeparator),
       )
       .pipe(
         z

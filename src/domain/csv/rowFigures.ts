@@ -1,7 +1,7 @@
 import { parseAmountMinor } from '../money';
 import {
   isOutstandingValueValid,
-  parseQuantity,
+  parsePartialReturnValue,
   quantitySchema,
 } from '../outstanding';
 import { resolveCurrency, splitAmountCell } from './amountCells';
@@ -71,10 +71,11 @@ function readPartialReturns(
   const { parseDate, decimalSeparator } = reader.context;
   return splitPartialReturns(text).map(({ dateText, valueText }) => {
     const date = parseDate(dateText);
-    const value =
-      currency === null
-        ? parseQuantity(valueText)
-        : parseAmountMinor(valueText, currency, decimalSeparator);
+    const value = parsePartialReturnValue(
+      valueText,
+      currency,
+      decimalSeparator,
+    );
     if (date === null || value === null) {
       throw new RowError('invalidPartialReturns', 'partialReturns');
     }

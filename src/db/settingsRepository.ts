@@ -1,5 +1,9 @@
 import type { Instant } from '../domain/calendarDate';
-import type { Preferences, Settings } from '../domain/settings';
+import {
+  preferencesSchema,
+  type Preferences,
+  type Settings,
+} from '../domain/settings';
 import type { SqlExecutor } from '../types/database';
 import { querySingleRow } from './statements';
 
@@ -13,11 +17,14 @@ export async function getSettings(executor: SqlExecutor): Promise<Settings> {
   return { ...row, isPro: row.isPro === 1 };
 }
 
-export function setPreferences(
+/** A preference that `changes` omits keeps its stored value. */
+export async function setPreferences(
   executor: SqlExecutor,
-  { reminderHour, templateTone, messageLanguage, appearance }: Preferences,
+  changes: Partial<Preferences>,
 ): Promise<void> {
-  return executor.runStatement(
+  const { reminderHour, templateTone, messageLanguage, appearance } =
+    preferencesSchema.parse({ ...(await getSettings(executor)), ...changes });
+  await executor.runStatement(
     'UPDATE settings SET reminderHour = ?, templateTone = ?, messageLanguage = ?, appearance = ?',
     [reminderHour, templateTone, messageLanguage, appearance],
   );

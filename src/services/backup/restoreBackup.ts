@@ -2,7 +2,7 @@ import { deleteAllRecords, getLocalItemsById } from '../../db/backupQueries';
 import { listCategories, upsertCategories } from '../../db/categoryRepository';
 import { listPhotoPaths, upsertItems } from '../../db/itemRepository';
 import { listAllPeople, upsertPeople } from '../../db/personRepository';
-import { getSettings, setPreferences } from '../../db/settingsRepository';
+import { setPreferences } from '../../db/settingsRepository';
 import type {
   BackupContent,
   RestoreSummary,
@@ -129,10 +129,7 @@ export function replaceWithBackup(
     const localItems = await getLocalItemsById(executor);
     await deleteAllRecords(executor);
     await writeRecords(executor, content, localItems, task);
-    await setPreferences(executor, {
-      ...(await getSettings(executor)),
-      ...content.preferences,
-    });
+    await setPreferences(executor, content.preferences);
     return {
       addedCount: content.items.length,
       updatedCount: 0,

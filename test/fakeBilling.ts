@@ -1,3 +1,4 @@
+import { waitForDelay } from '../dev/standIns/waitForDelay';
 import { PRO_PRODUCT_ID } from '../src/domain/pro';
 import type { Billing, BuyResult, StorePurchase } from '../src/types/billing';
 
@@ -36,14 +37,8 @@ export function createFakeBilling(): FakeBilling {
   const listeners = new Set<(purchase: StorePurchase) => void>();
   const finishedTransactionIds = new Set<string>();
 
-  async function waitForDelay(): Promise<void> {
-    if (store.delayMs > 0) {
-      await new Promise<void>(resolve => setTimeout(resolve, store.delayMs));
-    }
-  }
-
   async function connectToStore(): Promise<void> {
-    await waitForDelay();
+    await waitForDelay(store.delayMs);
     if (store.outcome === 'unreachable') {
       throw new Error('The store is configured as unreachable.');
     }
@@ -60,7 +55,7 @@ export function createFakeBilling(): FakeBilling {
   }
 
   async function buyProduct(): Promise<BuyResult> {
-    await waitForDelay();
+    await waitForDelay(store.delayMs);
     switch (store.outcome) {
       case 'purchased':
         completePurchase();

@@ -189,7 +189,7 @@ test.each([
   expect(await parseCells(cells)).toMatchObject({ lineNumber: 2, reason });
 });
 
-describe('headers with a remark', () => {
+describe('headers with a qualifier', () => {
   test.each([
     ['Amount (EUR)', '60', 'EUR'],
     ['Amount（EUR）', '60', 'EUR'],
